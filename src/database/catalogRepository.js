@@ -1,0 +1,83 @@
+import { createCatalog } from '../domain/catalog';
+import {
+  defineTable,
+  findRecord,
+  selectRecords,
+  upsertRecords,
+} from './records';
+
+export const GROUP_TABLE = defineTable('activity_groups', {
+  id: 'scalar',
+  name: 'scalar',
+  color: 'scalar',
+  icon: 'scalar',
+  sortOrder: 'scalar',
+  createdAt: 'scalar',
+  archivedAt: 'scalar',
+});
+
+export const ACTIVITY_TABLE = defineTable('activities', {
+  id: 'scalar',
+  groupId: 'scalar',
+  name: 'scalar',
+  mode: 'scalar',
+  autoStopMinutes: 'scalar',
+  calendarEventId: 'scalar',
+  sortOrder: 'scalar',
+  archivedAt: 'scalar',
+});
+
+export const FIELD_TABLE = defineTable('fields', {
+  id: 'scalar',
+  groupId: 'scalar',
+  kind: 'scalar',
+  label: 'scalar',
+  unit: 'scalar',
+  min: 'scalar',
+  max: 'scalar',
+  options: 'json',
+  required: 'boolean',
+  sortOrder: 'scalar',
+  archivedAt: 'scalar',
+});
+
+export const QUICK_ACTION_TABLE = defineTable('quick_actions', {
+  id: 'scalar',
+  groupId: 'scalar',
+  activityId: 'scalar',
+  label: 'scalar',
+  presetValues: 'json',
+  slot: 'scalar',
+});
+
+export const readCatalog = async transaction => {
+  const selectSorted = (table, column) =>
+    selectRecords(
+      transaction,
+      table,
+      `SELECT * FROM ${table.name} ORDER BY ${column}, rowid`,
+    );
+
+  return createCatalog({
+    groups: await selectSorted(GROUP_TABLE, 'sort_order'),
+    activities: await selectSorted(ACTIVITY_TABLE, 'sort_order'),
+    fields: await selectSorted(FIELD_TABLE, 'sort_order'),
+    quickActions: await selectSorted(QUICK_ACTION_TABLE, 'slot'),
+  });
+};
+
+export const findActivity = (transaction, activityId) =>
+  findRecord(transaction, ACTIVITY_TABLE, 'id = ?', [activityId]);
+
+export const findQuickAction = (transaction, quickActionId) =>
+  findRecord(transaction, QUICK_ACTION_TABLE, 'id = ?', [quickActionId]);
+
+export const upsertCatalogRecords = async (
+  transaction,
+  { groups = [], activities = [], fields = [], quickActions = [] },
+) => {
+  await upsertRecords(transaction, GROUP_TABLE, groups);
+  await upsertRecords(transaction, ACTIVITY_TABLE, activities);
+  await upsertRecords(transaction, FIELD_TABLE, fields);
+  await upsertRecords(transaction, QUICK_ACTION_TABLE, quickActions);
+};

@@ -1,0 +1,21 @@
+import { NativeModules } from 'react-native';
+
+/**
+ * @typedef {object} Clock
+ * @property {() => number} getCurrentTime Unix time in milliseconds.
+ * @property {() => string} getTimeZone IANA name of the device's current zone.
+ * @property {(timeZone: string, timestampMs: number) => number} getUtcOffsetMinutes
+ *   Positive east of Greenwich.
+ */
+
+/** @returns {Clock} */
+export const createClock = () => {
+  const { HourgroveTimeZone } = NativeModules;
+
+  return {
+    getCurrentTime: () => Date.now(),
+    getTimeZone: () => HourgroveTimeZone.getTimeZone(),
+    getUtcOffsetMinutes: (timeZone, timestampMs) =>
+      HourgroveTimeZone.getUtcOffsetMinutes(timeZone, timestampMs),
+  };
+};

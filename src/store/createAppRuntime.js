@@ -1,0 +1,68 @@
+import { createSerialQueue } from '../utils/createSerialQueue';
+import { openAppStore } from './openAppStore';
+
+/**
+ * @typedef {object} RuntimeState
+ * @property {'closed' | 'ready' | 'failed'} status
+ * @property {object} [store] The Redux store, when ready.
+ * @property {Error} [error] Why storage did not open, when failed.
+ */
+
+/**
+ * Owns the process's one store. It exists outside React, because a notification
+ * action can start the process without a screen.
+ */
+export const createAppRuntime = services => {
+  const enqueueTask = createSerialQueue();
+  const listeners = new Set();
+  let state = { status: 'closed' };
+
+  const setState = nextState => {
+    state = nextState;
+    listeners.forEach(listener => listener());
+  };
+
+  const openStore = async () => {
+    if (state.status !== 'ready') {
+      try {
+        setState({ status: 'ready', ...(await openAppStore(services)) });
+      } catch (error) {
+        await services.storage.closeStorage();
+        setState({ status: 'failed', error });
+      }
+    }
+    return state;
+  };
+
+  const closeStore = async () => {
+    if (state.status === 'ready') {
+      const { stopStore } = state;
+      setState({ status: 'closed' });
+      await stopStore();
+      await services.storage.closeStorage();
+    }
+  };
+
+  return {
+    services,
+    getState: () => state,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Resolves to the RuntimeState. After a failure, it tries again. */
+    openStore: () => enqueueTask(openStore),
+    closeStore: () => enqueueTask(closeStore),
+    /** Runs `changeStorage` while the store is closed, then opens a new store. */
+    reopenStore: changeStorage =>
+      enqueueTask(async () => {
+        try {
+          await closeStore();
+          await changeStorage();
+        } finally {
+          await openStore();
+        }
+        return state;
+      }),
+  };
+};
