@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { useFormatters } from '../context/DeviceContext';
+import AppText from './AppText';
+
+const TICK_HOURS = [0, 6, 12, 18, 24];
+
+/** The hour labels under a `DayBar` or another 24-hour chart. */
+const DayAxis = () => {
+  const { formatHour } = useFormatters();
+
+  return (
+    <View aria-hidden className="flex-row justify-between">
+      {TICK_HOURS.map(hour => (
+        <AppText key={hour} variant="axis" tone="muted">
+          {formatHour(hour)}
+        </AppText>
+      ))}
+    </View>
+  );
+};
+
+export default DayAxis;

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+/** @param {{ options: Array<{ value: string, title: string }> }} props */
+const SegmentedControl = ({ label, options, value, onChange }) => (
+  <View
+    role="radiogroup"
+    aria-label={label}
+    className="flex-row rounded-full bg-surfaceVariant px-1"
+  >
+    {options.map(option => {
+      const isSelected = option.value === value;
+      return (
+        <Touchable
+          key={option.value}
+          role="radio"
+          label={option.title}
+          aria-checked={isSelected}
+          className="min-h-[44px] flex-1 py-1"
+          onPress={() => onChange(option.value)}
+        >
+          <View
+            className={`grow justify-center rounded-full py-1 ${isSelected ? 'bg-surface' : 'bg-surfaceVariant'}`}
+          >
+            <AppText
+              variant="label"
+              weight={isSelected ? 'bold' : 'medium'}
+              tone={isSelected ? 'foreground' : 'secondary'}
+              maxFontSizeMultiplier={1.3}
+              className="text-center"
+            >
+              {option.title}
+            </AppText>
+          </View>
+        </Touchable>
+      );
+    })}
+  </View>
+);
+
+export default SegmentedControl;

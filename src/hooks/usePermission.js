@@ -1,0 +1,32 @@
+import { useDispatch } from 'react-redux';
+import { useServices } from '../context/ServicesContext';
+import { useGetPermissionStatusQuery } from '../store/externalApi';
+import { requestPermission } from '../store/requestPermission';
+import { runWithErrorToast } from '../utils/toasts';
+
+/**
+ * `status` is a PermissionStatus, or undefined until `query` has succeeded.
+ *
+ * @param {'notifier' | 'healthSource' | 'calendarSource' | 'locationSource'} serviceName
+ */
+export const usePermission = serviceName => {
+  const dispatch = useDispatch();
+  const { healthSource, linking } = useServices();
+  const query = useGetPermissionStatusQuery(serviceName);
+
+  const showPrompt = () =>
+    runWithErrorToast(() => dispatch(requestPermission(serviceName)));
+
+  const openSettings = () =>
+    runWithErrorToast(
+      serviceName === 'healthSource'
+        ? healthSource.openHealthSettings
+        : linking.openSystemSettings,
+    );
+
+  // The system prompts once. After that, only its settings change the answer.
+  const requestAccess =
+    query.data === 'undetermined' ? showPrompt : openSettings;
+
+  return { query, status: query.data, showPrompt, openSettings, requestAccess };
+};

@@ -1,0 +1,3 @@
+const BackupReminder = () => null;
+
+export default BackupReminder;

@@ -1,0 +1,3 @@
+const BackupSection = () => null;
+
+export default BackupSection;

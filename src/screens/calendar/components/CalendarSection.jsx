@@ -1,0 +1,3 @@
+const CalendarSection = () => null;
+
+export default CalendarSection;

@@ -1,0 +1,3 @@
+const CalendarSettingsRow = () => null;
+
+export default CalendarSettingsRow;

@@ -1,0 +1,3 @@
+const FirstGroupPrompt = () => null;
+
+export default FirstGroupPrompt;

@@ -1,0 +1,3 @@
+const AppLockGate = ({ children }) => children;
+
+export default AppLockGate;

@@ -1,0 +1,3 @@
+const PhotoInput = ({ children }) => children;
+
+export default PhotoInput;

@@ -1,0 +1,3 @@
+const PhotoStrip = () => null;
+
+export default PhotoStrip;

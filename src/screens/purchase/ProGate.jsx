@@ -1,0 +1,3 @@
+const ProGate = ({ children }) => children;
+
+export default ProGate;

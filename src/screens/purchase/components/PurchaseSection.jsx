@@ -1,0 +1,3 @@
+const PurchaseSection = () => null;
+
+export default PurchaseSection;

@@ -1,0 +1,3 @@
+const NetworkLogRow = () => null;
+
+export default NetworkLogRow;

@@ -1,0 +1,3 @@
+const WeatherSettingsRow = () => null;
+
+export default WeatherSettingsRow;
