@@ -1,0 +1,3 @@
+export const createBrowserCrypto = () => ({
+  randomUUID: () => crypto.randomUUID(),
+});

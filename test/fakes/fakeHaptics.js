@@ -1,0 +1,9 @@
+export const createFakeHaptics = () => {
+  const state = { events: [] };
+
+  return {
+    state,
+    playImpact: () => state.events.push('impact'),
+    playSuccess: () => state.events.push('success'),
+  };
+};
