@@ -1,5 +1,10 @@
 import { normalizeSearchText } from '../domain/text';
-import { defineTable, selectRecords, upsertRecords } from './records';
+import {
+  defineTable,
+  findRecord,
+  selectRecords,
+  upsertRecords,
+} from './records';
 
 /**
  * @typedef {object} Reflection
@@ -29,6 +34,12 @@ export const upsertReflections = (transaction, reflections) =>
       searchText: normalizeSearchText(reflection.text),
     })),
   );
+
+export const findReflection = (transaction, reflectionId) =>
+  findRecord(transaction, REFLECTION_TABLE, 'id = ?', [reflectionId]);
+
+export const deleteReflectionRow = (transaction, reflectionId) =>
+  transaction.execute('DELETE FROM reflections WHERE id = ?', [reflectionId]);
 
 export const listReflectionsInRange = (transaction, { fromDate, toDate }) =>
   selectRecords(

@@ -32,6 +32,18 @@ export const mergeIntervals = intervals => {
   return merged;
 };
 
+/** Returns the parts between `startAt` and `endAt` that `intervals` leave out. */
+export const invertIntervals = (intervals, startAt, endAt) => {
+  const gaps = [];
+  let gapStartAt = startAt;
+  for (const interval of mergeIntervals(intervals)) {
+    gaps.push({ startAt: gapStartAt, endAt: interval.startAt });
+    gapStartAt = interval.endAt;
+  }
+  gaps.push({ startAt: gapStartAt, endAt });
+  return clipIntervals(gaps, startAt, endAt);
+};
+
 export const sumDurations = intervals =>
   intervals.reduce((sum, { startAt, endAt }) => sum + endAt - startAt, 0);
 

@@ -1,0 +1,59 @@
+import { bisector, range } from 'd3-array';
+import { normalizeSearchText } from './text';
+
+const MAX_LEADING_CODE_POINTS = 32;
+const MAX_TRAILING_CODE_POINTS = 160;
+
+const collapseWhitespace = text => text.replace(/\s+/g, ' ');
+
+export const getSearchTerm = input =>
+  collapseWhitespace(normalizeSearchText(input)).trim();
+
+/** Normalisation changes lengths, so the indexes of a match are mapped back. */
+const findMatchRange = (codePoints, term) => {
+  const normalizePrefix = length =>
+    normalizeSearchText(codePoints.slice(0, length).join(''));
+  const matchIndex = normalizePrefix(codePoints.length).indexOf(term);
+  if (matchIndex === -1) {
+    return null;
+  }
+
+  const prefixLengths = range(1, codePoints.length + 1);
+  const { right } = bisector(length => normalizePrefix(length).length);
+  const getSourceIndex = normalizedIndex =>
+    right(prefixLengths, normalizedIndex);
+  const lastIndex = getSourceIndex(matchIndex + term.length - 1);
+
+  return {
+    startIndex: getSourceIndex(matchIndex),
+    // This includes the combining marks that follow the last character.
+    endIndex: getSourceIndex(normalizePrefix(lastIndex + 1).length),
+  };
+};
+
+/**
+ * Returns a single-line excerpt of `text` around the first match of `term`.
+ *
+ * @returns {{ before: string, match: string, after: string } | null}
+ */
+export const getMatchExcerpt = (text, term) => {
+  const codePoints = Array.from(text);
+  const matchRange = findMatchRange(codePoints, term);
+  if (matchRange === null) {
+    return null;
+  }
+
+  const { startIndex, endIndex } = matchRange;
+  const getText = (from, to) =>
+    collapseWhitespace(codePoints.slice(from, to).join(''));
+  const fromIndex = Math.max(0, startIndex - MAX_LEADING_CODE_POINTS);
+  const toIndex = endIndex + MAX_TRAILING_CODE_POINTS;
+  const before = getText(fromIndex, startIndex);
+  const after = getText(endIndex, toIndex);
+
+  return {
+    before: fromIndex > 0 ? `…${before.replace(/^\S* /, '')}` : before,
+    match: getText(startIndex, endIndex),
+    after: toIndex < codePoints.length ? `${after}…` : after,
+  };
+};
