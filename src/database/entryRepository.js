@@ -50,6 +50,15 @@ export const upsertEntries = (transaction, entries) =>
 export const findEntry = (transaction, entryId) =>
   findRecord(transaction, ENTRY_TABLE, 'id = ?', [entryId]);
 
+export const findOpenEntry = (transaction, activityId) =>
+  findRecord(
+    transaction,
+    ENTRY_TABLE,
+    `rowid = (SELECT rowid FROM entries INDEXED BY open_entries
+      WHERE activity_id = ? AND end_at IS NULL)`,
+    [activityId],
+  );
+
 export const listOpenEntries = transaction =>
   selectRecords(
     transaction,

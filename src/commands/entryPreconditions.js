@@ -1,0 +1,34 @@
+import { readCatalog } from '../database/catalogRepository';
+import { findEntry, findOpenEntry } from '../database/entryRepository';
+import { AppError } from '../domain/AppError';
+import { getActivityWithGroup } from '../domain/catalog';
+
+export const requireEntry = async (transaction, entryId) => {
+  const entry = await findEntry(transaction, entryId);
+  if (entry === null) {
+    throw new AppError('ENTRY_NOT_FOUND', `entry ${entryId} does not exist`);
+  }
+  return entry;
+};
+
+/** @returns {Promise<{ activity: Activity, group: Group }>} */
+export const requireActivity = async (transaction, activityId) => {
+  const catalog = await readCatalog(transaction);
+  if (catalog.activitiesById[activityId] === undefined) {
+    throw new AppError(
+      'ACTIVITY_NOT_FOUND',
+      `activity ${activityId} does not exist`,
+    );
+  }
+  return getActivityWithGroup(catalog, activityId);
+};
+
+export const assertNoOpenEntry = async (transaction, activity) => {
+  if (await findOpenEntry(transaction, activity.id)) {
+    throw new AppError(
+      'TIMER_ALREADY_OPEN',
+      `activity ${activity.id} already has an open entry`,
+      { name: activity.name },
+    );
+  }
+};

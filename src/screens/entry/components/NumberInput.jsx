@@ -1,0 +1,67 @@
+import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import TextField from '../../../components/TextField';
+import Touchable from '../../../components/Touchable';
+import { useDevice } from '../../../context/DeviceContext';
+import { stepNumberInput } from '../../../domain/fieldInputs';
+
+// The decimal pad has no minus sign.
+const SIGNED_KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  default: 'numeric',
+});
+
+const STEP_BUTTONS = [
+  { direction: -1, icon: faMinus, labelKey: 'entry.decrease' },
+  { direction: 1, icon: faPlus, labelKey: 'entry.increase' },
+];
+
+const NumberInput = ({ field, input, error, onChange }) => {
+  const { t } = useTranslation();
+  const locale = useDevice();
+  const allowsNegative = field.min === null || field.min < 0;
+
+  const unit = field.unit !== '' && (
+    <AppText
+      variant="caption"
+      tone="secondary"
+      numberOfLines={1}
+      className="max-w-[50%]"
+    >
+      {field.unit}
+    </AppText>
+  );
+
+  const stepButtons = STEP_BUTTONS.map(({ direction, icon, labelKey }) => (
+    <Touchable
+      key={direction}
+      label={t(labelKey, { label: field.label })}
+      className="h-[50px] w-12 items-center justify-center rounded-2xl bg-surfaceVariant"
+      onPress={() =>
+        onChange(stepNumberInput({ field, input, direction, locale }))
+      }
+    >
+      <Icon icon={icon} size={14} />
+    </Touchable>
+  ));
+
+  return (
+    <TextField
+      label={field.label}
+      value={input}
+      error={error}
+      keyboardType={allowsNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+      returnKeyType="done"
+      autoCorrect={false}
+      trailing={unit}
+      accessory={stepButtons}
+      onChangeText={onChange}
+    />
+  );
+};
+
+export default NumberInput;
