@@ -24,11 +24,22 @@ export const getPhaseDurationMs = (phase, focusSettings) =>
 export const getBreakPhase = (completedCount, { longEvery }) =>
   completedCount % longEvery === 0 ? 'longBreak' : 'shortBreak';
 
+/** Returns the number of the day's next session that a long break follows. */
+export const getNextLongBreakNumber = (completedCount, { longEvery }) =>
+  (Math.floor(completedCount / longEvery) + 1) * longEvery;
+
 export const getPhaseDeadline = session =>
   getDeadline(session, session.plannedSec * SECOND_MS);
 
 export const getRemainingMs = (session, now) =>
   Math.max(0, session.plannedSec * SECOND_MS - getActiveMs(session, now));
+
+/** Returns the elapsed fraction of the phase, from 0 to 1. */
+export const getPhaseProgress = (session, now) =>
+  1 - getRemainingMs(session, now) / (session.plannedSec * SECOND_MS);
+
+/** A countdown rounds up, so that it does not reach zero before its deadline. */
+export const ceilToSecond = timeMs => Math.ceil(timeMs / SECOND_MS) * SECOND_MS;
 
 /** @returns {FocusSession} */
 export const createFocusSession = (
