@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useChartCursor, useCursorIndex } from './ChartCursorContext';
+
+const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
+const ACTIONS = Object.keys(STEPS_BY_ACTION).map(name => ({ name }));
+
+/** Presents the chart in `children` to screen readers, which step the cursor. */
+const CursorSlider = ({ model, children }) => {
+  const { t } = useTranslation();
+  const { timeAxis, lastIndex, sharedPosition, setPosition } = useChartCursor();
+  const index = useCursorIndex();
+  const value = model.series[index];
+
+  const handleAction = ({ nativeEvent }) => {
+    const nextIndex = index + STEPS_BY_ACTION[nativeEvent.actionName];
+    const position = (nextIndex + 0.5) / timeAxis.bucketCount;
+    sharedPosition.set(position);
+    setPosition(position);
+  };
+
+  return (
+    <View
+      accessible
+      // iOS derives its adjustable trait from this name, and not from role="slider".
+      accessibilityRole="adjustable"
+      accessibilityActions={ACTIONS}
+      aria-label={model.description}
+      aria-valuemin={0}
+      aria-valuemax={lastIndex}
+      aria-valuenow={index}
+      aria-valuetext={t('insights.cursorValue', {
+        time: timeAxis.formatBucket(index),
+        value: value === null ? t('insights.noData') : model.formatValue(value),
+      })}
+      onAccessibilityAction={handleAction}
+    >
+      {children}
+    </View>
+  );
+};
+
+export default CursorSlider;

@@ -1,0 +1,51 @@
+import { formatDuration } from '../../../localization/formatDuration';
+import i18n from '../../../localization/i18n';
+
+const SMALL_COUNT_LIMIT = 100;
+
+// A tick has room for a symbol, but not for the name of a unit.
+const TICK_UNIT_NAMES = ['duration', 'percent', 'celsius', 'fahrenheit'];
+
+// Hermes on iOS has no compact number notation.
+const TICK_MAGNITUDES = [
+  { minimum: 1e6, divisor: 1e6, key: 'insights.ticks.millions' },
+  { minimum: 1e4, divisor: 1e3, key: 'insights.ticks.thousands' },
+];
+
+/** Each formatter takes a value that is already in `displayUnit`. */
+export const createValueFormatters = (metric, displayUnit, formatNumber) => {
+  const formatValue = (value, fractionDigits = displayUnit.fractionDigits) => {
+    if (displayUnit.name === 'duration') {
+      return formatDuration(value);
+    }
+    return i18n
+      .t(`insights.units.${displayUnit.name}`, {
+        value: formatNumber(value, fractionDigits),
+        unit: metric.unitLabel,
+      })
+      .trim();
+  };
+
+  /** The average of a small count needs a fraction, such as 0.4 reflections. */
+  const formatAverage = value => {
+    const isSmallCount =
+      displayUnit.name === 'count' && value < SMALL_COUNT_LIMIT;
+    return formatValue(value, isSmallCount ? 1 : displayUnit.fractionDigits);
+  };
+
+  const formatTick = value => {
+    if (TICK_UNIT_NAMES.includes(displayUnit.name)) {
+      return formatValue(value);
+    }
+    const magnitude = TICK_MAGNITUDES.find(
+      ({ minimum }) => Math.abs(value) >= minimum,
+    );
+    return magnitude
+      ? i18n.t(magnitude.key, {
+          value: formatNumber(value / magnitude.divisor),
+        })
+      : formatNumber(value);
+  };
+
+  return { formatValue, formatAverage, formatTick };
+};
