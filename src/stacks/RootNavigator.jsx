@@ -11,6 +11,7 @@ import ReorderGroupsScreen from '../screens/group/ReorderGroupsScreen';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import ReflectionEditorScreen from '../screens/reflection/ReflectionEditorScreen';
 import SearchScreen from '../screens/search/SearchScreen';
+import CitySearchScreen from '../screens/weather/CitySearchScreen';
 import WeatherSettingsScreen from '../screens/weather/WeatherSettingsScreen';
 import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 import TabNavigator from './TabNavigator';
@@ -47,6 +48,7 @@ const RootNavigator = () => {
           name="WeatherSettings"
           component={WeatherSettingsScreen}
         />
+        <Stack.Screen name="CitySearch" component={CitySearchScreen} />
         <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />
         <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
       </Stack.Group>

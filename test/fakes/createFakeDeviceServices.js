@@ -33,6 +33,6 @@ export const createFakeDeviceServices = timeZone => {
     purchaseStore: createFakePurchaseStore(),
     splashScreen: createFakeSplashScreen(),
     watchConnection: createFakeWatchConnection(),
-    weatherSource: createFakeWeatherSource(clock),
+    weatherSource: createFakeWeatherSource(),
   };
 };
