@@ -28,16 +28,16 @@ const MainApp = () => (
   </ThemeProvider>
 );
 
-const RecoveryApp = ({ error }) => (
+const RecoveryApp = () => (
   <ThemeProvider appearance="system">
     <NavigationRoot>
-      <RecoveryStack error={error} />
+      <RecoveryStack />
     </NavigationRoot>
   </ThemeProvider>
 );
 
 const App = ({ runtime }) => {
-  const { status, store, error } = useSyncExternalStore(
+  const { status, store } = useSyncExternalStore(
     runtime.subscribe,
     runtime.getState,
   );
@@ -54,7 +54,7 @@ const App = ({ runtime }) => {
             <ServicesContext value={runtime.services}>
               <DeviceProvider>
                 {status === 'closed' && <ThemeProvider appearance="system" />}
-                {status === 'failed' && <RecoveryApp error={error} />}
+                {status === 'failed' && <RecoveryApp />}
                 {status === 'ready' && (
                   <Provider store={store}>
                     <MainApp />

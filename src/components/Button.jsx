@@ -7,8 +7,10 @@ import Touchable from './Touchable';
 const VARIANTS = {
   primary: { classes: 'bg-primary', tone: 'onPrimary' },
   secondary: { classes: 'bg-surfaceVariant', tone: 'foreground' },
+  tonal: { classes: 'bg-primaryContainer', tone: 'primary' },
   destructive: { classes: 'bg-error', tone: 'onPrimary' },
   text: { classes: '', tone: 'primary' },
+  destructiveText: { classes: '', tone: 'error' },
 };
 
 const SIZES = {

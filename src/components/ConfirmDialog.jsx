@@ -13,6 +13,7 @@ const ConfirmDialog = ({
   confirmVariant = 'destructive',
   cancelTitle,
   isBusy,
+  isConfirmDisabled,
   onConfirm,
   onCancel,
   children,
@@ -41,6 +42,7 @@ const ConfirmDialog = ({
             title={confirmTitle}
             variant={confirmVariant}
             isBusy={isBusy}
+            disabled={isConfirmDisabled}
             onPress={onConfirm}
           />
           <Button

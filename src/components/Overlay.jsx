@@ -1,15 +1,10 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useIsTopOverlay } from '../context/OverlayContext';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 
 const FADE_DURATION_MS = 140;
 
@@ -22,20 +17,9 @@ const Overlay = ({ label, onClose, children }) => {
   const { t } = useTranslation();
   const isTopOverlay = useIsTopOverlay();
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
+  useAndroidBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        handleBackPress,
-      );
-      return () => subscription.remove();
-    }
   }, []);
 
   return (

@@ -15,7 +15,14 @@ import { CONNECTION_PRAGMAS } from '../database/connectionPragmas';
 /** @returns {Database} */
 export const openDatabase = ({ name, location, encryptionKey }) => {
   const connection = open({ name, location, encryptionKey });
-  CONNECTION_PRAGMAS.forEach(pragma => connection.executeSync(pragma));
+  try {
+    // Opening does not verify the key. This read does, before anything is written.
+    connection.executeSync('SELECT count(*) FROM sqlite_master');
+    CONNECTION_PRAGMAS.forEach(pragma => connection.executeSync(pragma));
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
 
   const runTransaction = async callback => {
     let result;

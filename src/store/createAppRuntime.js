@@ -1,3 +1,4 @@
+import { AppError } from '../domain/AppError';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { openAppStore } from './openAppStore';
 
@@ -43,6 +44,21 @@ export const createAppRuntime = services => {
     }
   };
 
+  const eraseEverything = async () => {
+    try {
+      await closeStore();
+      await services.notifier.cancelAll();
+      await services.storage.eraseStorage();
+    } catch ({ message }) {
+      setState({
+        status: 'failed',
+        error: new AppError('ERASE_INCOMPLETE', message),
+      });
+      return state;
+    }
+    return openStore();
+  };
+
   return {
     services,
     getState: () => state,
@@ -53,16 +69,11 @@ export const createAppRuntime = services => {
     /** Resolves to the RuntimeState. After a failure, it tries again. */
     openStore: () => enqueueTask(openStore),
     closeStore: () => enqueueTask(closeStore),
-    /** Runs `changeStorage` while the store is closed, then opens a new store. */
-    reopenStore: changeStorage =>
-      enqueueTask(async () => {
-        try {
-          await closeStore();
-          await changeStorage();
-        } finally {
-          await openStore();
-        }
-        return state;
-      }),
+    /**
+     * Deletes all records, settings, notifications and the key, and resolves to
+     * the RuntimeState of a new store. That store's first reconciliation ends the
+     * Live Activity and resets the watch.
+     */
+    eraseEverything: () => enqueueTask(eraseEverything),
   };
 };

@@ -1,3 +1,23 @@
-const AppLockGate = ({ children }) => children;
+import { View } from 'react-native';
+import { useAppLock } from './hooks/useAppLock';
+import LockScreen from './LockScreen';
+
+/** `children` stay mounted under the lock, so that unsaved input survives it. */
+const AppLockGate = ({ children }) => {
+  const { isLocked, unlockApp } = useAppLock();
+
+  return (
+    <>
+      <View className="flex-1" collapsable={false} aria-hidden={isLocked}>
+        {children}
+      </View>
+      {isLocked && (
+        <View className="absolute inset-0">
+          <LockScreen onUnlock={unlockApp} />
+        </View>
+      )}
+    </>
+  );
+};
 
 export default AppLockGate;

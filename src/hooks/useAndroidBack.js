@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles Android back instead of the navigator. The latest subscriber wins. */
+export const useAndroidBack = (onBack, isEnabled = true) => {
+  const handleBackPress = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (isEnabled && Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        handleBackPress,
+      );
+      return () => subscription.remove();
+    }
+  }, [isEnabled]);
+};
