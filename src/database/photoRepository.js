@@ -1,4 +1,9 @@
-import { defineTable } from './records';
+import {
+  defineTable,
+  findRecord,
+  selectRecords,
+  upsertRecords,
+} from './records';
 
 /**
  * @typedef {object} Photo
@@ -9,7 +14,7 @@ import { defineTable } from './records';
  * @property {number} width
  * @property {number} height
  * @property {number} byteCount Size of the JPEG before encryption.
- * @property {number} crc32 Checksum of the JPEG, for backup archives.
+ * @property {number} crc32 Signed checksum of the JPEG, for backup archives.
  */
 export const PHOTO_TABLE = defineTable('photos', {
   id: 'scalar',
@@ -21,6 +26,8 @@ export const PHOTO_TABLE = defineTable('photos', {
   byteCount: 'scalar',
   crc32: 'scalar',
 });
+
+const IS_OWNERLESS = 'entry_id IS NULL AND reflection_id IS NULL';
 
 const replaceOwnedPhotos = async (
   transaction,
@@ -47,3 +54,48 @@ export const replaceEntryPhotos = (transaction, entryId, photoIds) =>
 
 export const replaceReflectionPhotos = (transaction, reflectionId, photoIds) =>
   replaceOwnedPhotos(transaction, 'reflection_id', reflectionId, photoIds);
+
+export const upsertPhotos = (transaction, photos) =>
+  upsertRecords(transaction, PHOTO_TABLE, photos);
+
+export const findPhoto = (transaction, photoId) =>
+  findRecord(transaction, PHOTO_TABLE, 'id = ?', [photoId]);
+
+export const listOwnedPhotos = transaction =>
+  selectRecords(
+    transaction,
+    PHOTO_TABLE,
+    `SELECT * FROM photos WHERE NOT (${IS_OWNERLESS}) ORDER BY rowid`,
+  );
+
+/** Reads first, so that an ordinary launch needs no write lock. */
+export const deleteOwnerlessPhotos = async transaction => {
+  if (await findRecord(transaction, PHOTO_TABLE, IS_OWNERLESS)) {
+    await transaction.execute(`DELETE FROM photos WHERE ${IS_OWNERLESS}`);
+  }
+};
+
+const selectFileNames = async (transaction, sql, parameters) =>
+  (await transaction.execute(sql, parameters)).map(row => row.fileName);
+
+/** Returns those of `fileNames` that no photo row refers to. */
+export const filterUnreferencedFileNames = (transaction, fileNames) =>
+  selectFileNames(
+    transaction,
+    `SELECT value AS fileName FROM json_each(?)
+      WHERE value NOT IN (SELECT file_name FROM photos)`,
+    [JSON.stringify(fileNames)],
+  );
+
+export const listDeletedFileNames = transaction =>
+  selectFileNames(
+    transaction,
+    'SELECT file_name AS fileName FROM deleted_photo_files',
+  );
+
+export const dequeueDeletedFileNames = (transaction, fileNames) =>
+  transaction.execute(
+    `DELETE FROM deleted_photo_files
+      WHERE file_name IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(fileNames)],
+  );

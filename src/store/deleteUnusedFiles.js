@@ -1,1 +1,21 @@
-export const deleteUnusedFiles = () => async () => {};
+import { deleteExportFiles } from '../backup/exportFiles';
+import { deleteOwnerlessPhotos } from '../database/photoRepository';
+import { deleteUnreferencedPhotoFiles } from '../photos/photoFiles';
+import { deleteTemporaryImages } from '../photos/savePickedImage';
+import { runFileTask } from './runFileTask';
+
+/**
+ * Deletes what an unsaved form or a terminated process left behind. Runs on
+ * launch, before any form can hold a photo. The first screen's queries enter the
+ * transaction queue while this waits for the file system.
+ */
+export const deleteUnusedFiles = () =>
+  runFileTask(async services => {
+    await Promise.all([
+      deleteTemporaryImages(services),
+      deleteExportFiles(services),
+      services.documentPicker.deleteTemporaryFiles(),
+    ]);
+    await services.database.runTransaction(deleteOwnerlessPhotos);
+    await deleteUnreferencedPhotoFiles(services);
+  });

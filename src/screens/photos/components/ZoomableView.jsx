@@ -1,0 +1,88 @@
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
+const SWIPE_DISTANCE = 60;
+
+/**
+ * Zooms `children` on a pinch or a double tap. At scale 1, a horizontal swipe
+ * calls `onSwipe` with 1 (leftwards) or -1.
+ */
+const ZoomableView = ({ label, onSwipe, children }) => {
+  const { width, height } = useWindowDimensions();
+  const scale = useSharedValue(1);
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+
+  const animateToScale = targetScale => {
+    'worklet';
+    const maxOffsetX = (width * (targetScale - 1)) / 2;
+    const maxOffsetY = (height * (targetScale - 1)) / 2;
+    scale.value = withTiming(targetScale);
+    offsetX.value = withTiming(clamp(offsetX.value, -maxOffsetX, maxOffsetX));
+    offsetY.value = withTiming(clamp(offsetY.value, -maxOffsetY, maxOffsetY));
+  };
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange }) => {
+      scale.value *= scaleChange;
+    })
+    .onEnd(() => animateToScale(clamp(scale.value, 1, MAX_SCALE)));
+
+  const pan = Gesture.Pan()
+    .maxPointers(1)
+    .onChange(({ changeX, changeY }) => {
+      offsetX.value += changeX;
+      offsetY.value += scale.value > 1 ? changeY : 0;
+    })
+    .onEnd(({ translationX }, isCompleted) => {
+      if (
+        isCompleted &&
+        scale.value === 1 &&
+        Math.abs(translationX) > SWIPE_DISTANCE
+      ) {
+        scheduleOnRN(onSwipe, -Math.sign(translationX));
+      }
+      animateToScale(clamp(scale.value, 1, MAX_SCALE));
+    });
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(() => animateToScale(scale.value > 1 ? 1 : DOUBLE_TAP_SCALE));
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offsetX.value },
+      { translateY: offsetY.value },
+      { scale: scale.value },
+    ],
+  }));
+
+  return (
+    <GestureDetector
+      gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        collapsable={false}
+        style={{ flex: 1, overflow: 'hidden' }}
+      >
+        <Animated.View style={[{ flex: 1 }, animatedStyle]}>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+export default ZoomableView;

@@ -1,0 +1,44 @@
+import { AppError } from '../domain/AppError';
+import {
+  deleteTemporaryImages,
+  savePickedImage,
+} from '../photos/savePickedImage';
+import { runFileTask } from './runFileTask';
+import { runInBackground } from './runInBackground';
+
+/**
+ * Stores up to `maxCount` photos from `source`, 'camera' or 'library'. Resolves
+ * to `{ photoIds, error }`: a failure keeps the photos stored before it.
+ */
+export const addPhotos =
+  ({ source, maxCount }) =>
+  async dispatch => {
+    const photoIds = [];
+
+    const pickAndSaveImages = async services => {
+      const paths = await services.imagePicker.pickImages({ source, maxCount });
+      // Pickers before Android 13 ignore the selection limit.
+      if (paths.length > maxCount) {
+        throw new AppError(
+          'TOO_MANY_PHOTOS',
+          `At most ${maxCount} images can be added, received ${paths.length}`,
+          { count: maxCount },
+        );
+      }
+      for (const path of paths) {
+        photoIds.push(await savePickedImage(services, path));
+      }
+    };
+
+    try {
+      await dispatch(runFileTask(pickAndSaveImages));
+      return { photoIds, error: null };
+    } catch (error) {
+      return { photoIds, error };
+    } finally {
+      await runInBackground(
+        'deleteTemporaryImages',
+        dispatch(runFileTask(deleteTemporaryImages)),
+      );
+    }
+  };
