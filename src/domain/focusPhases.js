@@ -28,6 +28,9 @@ export const getBreakPhase = (completedCount, { longEvery }) =>
 export const getNextLongBreakNumber = (completedCount, { longEvery }) =>
   (Math.floor(completedCount / longEvery) + 1) * longEvery;
 
+export const isGoalReached = (completedCount, { dailyGoal }) =>
+  completedCount >= dailyGoal;
+
 export const getPhaseDeadline = session =>
   getDeadline(session, session.plannedSec * SECOND_MS);
 

@@ -1,0 +1,92 @@
+import { captureScreen } from '../support/captureScreen';
+import {
+  advanceClock,
+  getButton,
+  getControl,
+  openApp,
+  openTab,
+  setServiceState,
+  test,
+} from '../support/fixtures';
+
+const START_TIME = '2027-01-14T08:00+01:00';
+
+// A fixed time keeps the countdown's digits stable between screenshots.
+const openFocusTab = async (page, scenario) => {
+  await openApp(page, `scenario=${scenario}`, START_TIME);
+  await page.clock.setFixedTime('2027-01-14T08:05+01:00');
+  await openTab(page, 'Focus');
+};
+
+const fillField = (page, label, text) => getControl(page, 'textbox', label).fill(text);
+
+const completeSession = async page => {
+  await getButton(page, 'Start focus').click();
+  await getButton(page, 'Hold to end').waitFor();
+  await advanceClock(page, 26);
+  await getButton(page, 'Skip break').waitFor();
+};
+
+const captureNotice = async (page, buttonName, name) => {
+  await getButton(page, buttonName).evaluate(button => button.scrollIntoView());
+  await captureScreen(page, name);
+};
+
+test('focus phases', async ({ page }) => {
+  await openFocusTab(page, 'sample');
+  await completeSession(page);
+  await captureScreen(page, 'focus-short-break');
+
+  await getButton(page, 'Skip break').click();
+  await getButton(page, 'Start focus').click();
+  await getButton(page, 'Hold to end').waitFor();
+  await advanceClock(page, 7.3);
+  await page.getByText('17:42').waitFor();
+  await captureScreen(page, 'focus-running');
+
+  await getButton(page, 'Pause').click();
+  await captureScreen(page, 'focus-paused');
+
+  await getButton(page, 'Linked to Deep work').click();
+  await captureScreen(page, 'focus-activity-picker');
+});
+
+test('focus goal', async ({ page }) => {
+  await openFocusTab(page, 'sample');
+  await getButton(page, 'Goal and durations').click();
+  await captureScreen(page, 'focus-settings');
+
+  await fillField(page, 'Sessions a day', '21');
+  await captureScreen(page, 'focus-settings-invalid');
+
+  await fillField(page, 'Sessions a day', '2');
+  await fillField(page, 'Long break every', '2');
+  await getButton(page, 'Save').click();
+  await completeSession(page);
+  await getButton(page, 'Skip break').click();
+  await completeSession(page);
+  await captureScreen(page, 'focus-long-break');
+
+  await getButton(page, 'Skip break').click();
+  await captureScreen(page, 'focus-goal-reached');
+});
+
+test('focus notices and limits', async ({ page }) => {
+  await openFocusTab(page, 'empty');
+  await captureScreen(page, 'focus-idle');
+
+  await setServiceState(page, 'notifier', { permissionStatus: 'denied' });
+  await captureNotice(page, 'Open Settings', 'focus-denied');
+
+  await setServiceState(page, 'notifier', { permissionStatus: 'granted', allowsExactAlarms: false });
+  await captureNotice(page, 'Allow alarms', 'focus-inexact');
+
+  await setServiceState(page, 'notifier', { allowsExactAlarms: true });
+  await getButton(page, 'Goal and durations').click();
+  await fillField(page, 'Goal name', 'Literature review and methodology drafts');
+  await fillField(page, 'Sessions a day', '20');
+  await fillField(page, 'Focus session', '90');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Start focus').click();
+  await captureScreen(page, 'focus-crowded');
+});
