@@ -10,8 +10,8 @@ import {
   endFocusSession,
   pauseFocusSession,
   resumeFocusSession,
-} from '../../../commands/changeFocusSession';
-import { startFocusSession } from '../../../commands/startFocusSession';
+  startFocusSession,
+} from '../../../commands/focusCommands';
 import { useCommand } from '../../../hooks/useCommand';
 import { PHASE_COLORS } from '../phaseColors';
 import HoldToEndButton from './HoldToEndButton';
@@ -36,7 +36,11 @@ const FocusControls = ({ session }) => {
 
   if (session === null) {
     return (
-      <Button icon={faPlay} title={t('focus.controls.start')} onPress={createHandler(startSession)} />
+      <Button
+        icon={faPlay}
+        title={t('focus.controls.start')}
+        onPress={createHandler(startSession)}
+      />
     );
   }
 

@@ -1,7 +1,10 @@
+import { readCatalog } from '../database/catalogRepository';
 import {
   findOpenFocusSession,
   upsertFocusSessions,
 } from '../database/focusSessionRepository';
+import { createFocusSession } from '../domain/focusPhases';
+import { getLinkedActivityId } from '../domain/focusSettings';
 import { applyPause, applyResume, applyStop } from '../domain/timers';
 import { saveClosedFocusSession } from './saveClosedFocusSession';
 
@@ -12,6 +15,23 @@ import { saveClosedFocusSession } from './saveClosedFocusSession';
 const findSessionIfOpen = async (transaction, sessionId) => {
   const session = await findOpenFocusSession(transaction);
   return session?.id === sessionId ? session : null;
+};
+
+/** Starts a focus phase. Does nothing while any phase is open. */
+export const startFocusSession = async context => {
+  const { transaction, settings, now, timeZone } = context;
+  if (await findOpenFocusSession(transaction)) {
+    return;
+  }
+
+  const catalog = await readCatalog(transaction);
+  const session = createFocusSession(context, {
+    phase: 'focus',
+    startAt: now,
+    timeZone,
+    linkedActivityId: getLinkedActivityId(settings.focus, catalog),
+  });
+  await upsertFocusSessions(transaction, [session]);
 };
 
 export const pauseFocusSession = async (
