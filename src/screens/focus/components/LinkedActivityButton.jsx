@@ -2,7 +2,7 @@ import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { linkFocusSession } from '../../../commands/changeFocusSession';
+import { linkFocusSession } from '../../../commands/focusCommands';
 import ActivityPickerSheet from '../../../components/ActivityPickerSheet';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -15,7 +15,9 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useUpdateSettings } from '../../../hooks/useSettings';
 
 /** A choice applies to the open focus phase, if any, and to later ones. */
-const LinkedActivityButton = ({ focusDay: { catalog, focusSession, settings } }) => {
+const LinkedActivityButton = ({
+  focusDay: { catalog, focusSession, settings },
+}) => {
   const { t } = useTranslation();
   const { colors, getAccent } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -72,7 +74,12 @@ const LinkedActivityButton = ({ focusDay: { catalog, focusSession, settings } })
             {t('focus.link.hint')}
           </AppText>
           {link && (
-            <Button variant="secondary" icon={faLinkSlash} title={t('focus.link.remove')} onPress={handleRemove} />
+            <Button
+              variant="secondary"
+              icon={faLinkSlash}
+              title={t('focus.link.remove')}
+              onPress={handleRemove}
+            />
           )}
         </ActivityPickerSheet>
       )}
