@@ -14,6 +14,7 @@ import {
   createReflections,
 } from './createDayRecords';
 import { createSampleCatalog } from './sampleCatalog';
+import { SAMPLE_CHART_PREFS } from './sampleChartPrefs';
 import {
   FILLER_ITEMS,
   WEEKDAY_ROUTINE,
@@ -36,6 +37,7 @@ const SAMPLE_SETTINGS = {
     linkedActivityId: 'deep-work',
   },
   weatherConfig: { mode: 'city', cityName: 'Lisbon', lat: 38.72, lon: -9.13 },
+  chartPrefs: SAMPLE_CHART_PREFS,
   calendarIds: ['work', 'personal'],
 };
 

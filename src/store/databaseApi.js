@@ -12,15 +12,16 @@ const DATABASE_TAG = 'Database';
  * and again after every write. Records that must agree with each other, such as
  * entries and their catalog, are read by one endpoint.
  */
+export const createDatabaseEndpoint = readData => ({
+  providesTags: [DATABASE_TAG],
+  queryFn: (argument, { dispatch }) =>
+    getQueryResult(
+      dispatch(runInTransaction(context => readData(context, argument))),
+    ),
+});
+
 export const defineDatabaseQuery = (builder, readData, options) =>
-  builder.query({
-    providesTags: [DATABASE_TAG],
-    queryFn: (argument, { dispatch }) =>
-      getQueryResult(
-        dispatch(runInTransaction(context => readData(context, argument))),
-      ),
-    ...options,
-  });
+  builder.query({ ...createDatabaseEndpoint(readData), ...options });
 
 export const readEntryRange = async (
   { transaction, clock, now },
