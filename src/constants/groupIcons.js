@@ -10,6 +10,7 @@ import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
 import { faCartShopping } from '@fortawesome/free-solid-svg-icons/faCartShopping';
 import { faCode } from '@fortawesome/free-solid-svg-icons/faCode';
+import { faDroplet } from '@fortawesome/free-solid-svg-icons/faDroplet';
 import { faDumbbell } from '@fortawesome/free-solid-svg-icons/faDumbbell';
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faFaceSmile } from '@fortawesome/free-solid-svg-icons/faFaceSmile';
@@ -36,8 +37,11 @@ import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
 import { faPlane } from '@fortawesome/free-solid-svg-icons/faPlane';
 import { faScrewdriverWrench } from '@fortawesome/free-solid-svg-icons/faScrewdriverWrench';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
+import { faSmoking } from '@fortawesome/free-solid-svg-icons/faSmoking';
 import { faSpa } from '@fortawesome/free-solid-svg-icons/faSpa';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { faStethoscope } from '@fortawesome/free-solid-svg-icons/faStethoscope';
+import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import { faTrain } from '@fortawesome/free-solid-svg-icons/faTrain';
 import { faTv } from '@fortawesome/free-solid-svg-icons/faTv';
 import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
@@ -93,4 +97,8 @@ export const GROUP_ICONS = {
   phone: faPhone,
   screwdriverWrench: faScrewdriverWrench,
   star: faStar,
+  sun: faSun,
+  droplet: faDroplet,
+  stethoscope: faStethoscope,
+  smoking: faSmoking,
 };

@@ -1,4 +1,9 @@
-import { defineTable, selectRecords, upsertRecords } from './records';
+import {
+  defineTable,
+  findRecord,
+  selectRecords,
+  upsertRecords,
+} from './records';
 
 /**
  * @typedef {object} CalendarDay What the charts keep of a day's events.
@@ -22,3 +27,6 @@ export const listCalendarDaysInRange = (transaction, { fromDate, toDate }) =>
     'SELECT * FROM calendar_days WHERE date BETWEEN ? AND ? ORDER BY date',
     [fromDate, toDate],
   );
+
+export const findCalendarDay = (transaction, date) =>
+  findRecord(transaction, CALENDAR_DAY_TABLE, 'date = ?', [date]);

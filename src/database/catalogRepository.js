@@ -81,3 +81,33 @@ export const upsertCatalogRecords = async (
   await upsertRecords(transaction, FIELD_TABLE, fields);
   await upsertRecords(transaction, QUICK_ACTION_TABLE, quickActions);
 };
+
+/** `table` is GROUP_TABLE, ACTIVITY_TABLE or FIELD_TABLE. */
+export const updateArchivedAt = (transaction, table, { id, archivedAt }) =>
+  transaction.execute(`UPDATE ${table.name} SET archived_at = ? WHERE id = ?`, [
+    archivedAt,
+    id,
+  ]);
+
+export const deleteQuickActions = (transaction, groupId) =>
+  transaction.execute('DELETE FROM quick_actions WHERE group_id = ?', [
+    groupId,
+  ]);
+
+/** Foreign keys cascade to the group's definitions, entries and photos. */
+export const deleteGroupRow = (transaction, groupId) =>
+  transaction.execute('DELETE FROM activity_groups WHERE id = ?', [groupId]);
+
+/** @returns {Promise<{ entryCount: number, photoCount: number }>} */
+export const countGroupRecords = async (transaction, groupId) => {
+  const [counts] = await transaction.execute(
+    `WITH group_activities AS (SELECT id FROM activities WHERE group_id = ?)
+    SELECT
+      (SELECT count(*) FROM entries
+        WHERE activity_id IN group_activities) AS entryCount,
+      (SELECT count(*) FROM photos JOIN entries ON entries.id = entry_id
+        WHERE activity_id IN group_activities) AS photoCount`,
+    [groupId],
+  );
+  return counts;
+};
