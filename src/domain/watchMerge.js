@@ -1,0 +1,34 @@
+import { applyEnd, getAutoStopDeadline } from './timers';
+
+export const isNewerVersion = (record, otherRecord) =>
+  record.updatedAt === otherRecord.updatedAt
+    ? record.deviceId > otherRecord.deviceId
+    : record.updatedAt > otherRecord.updatedAt;
+
+/** Keeps what only the phone can edit: the activity, its limit and the details. */
+export const applyWatchTiming = (
+  entry,
+  { kind, state, startAt, endAt, pauses, updatedAt, deviceId },
+) => ({ ...entry, kind, state, startAt, endAt, pauses, updatedAt, deviceId });
+
+/** A record can arrive long after its timer reached the auto-stop limit. */
+export const applyElapsedAutoStop = (entry, now) => {
+  const deadline = getAutoStopDeadline(entry);
+  return deadline !== null && deadline <= (entry.endAt ?? now)
+    ? applyEnd(entry, 'autoStopped', deadline)
+    : entry;
+};
+
+/**
+ * Ends the earlier of two open timers where the later starts, and returns them
+ * in that order. Like an auto-stop, this end is derived and keeps `updatedAt`,
+ * so a stop that is still queued on the watch replaces it.
+ */
+export const resolveOpenTimerConflict = (entry, otherEntry) => {
+  const [earlier, later] = [entry, otherEntry].sort(
+    (a, b) => a.startAt - b.startAt,
+  );
+  // A timed entry cannot be empty, even if both started at the same instant.
+  const endAt = Math.max(later.startAt, earlier.startAt + 1);
+  return [applyEnd(earlier, 'stopped', endAt), later];
+};
