@@ -20,7 +20,8 @@ import {
  * @typedef {object} TimerStop
  * @property {Entry} entry The stopped entry.
  * @property {Entry} previousEntry The same entry while it was open.
- * @property {Entry | null} startedEntry The timer that a switch started.
+ * @property {Entry | null} [startedEntry] The timer that a switch started.
+ * @property {Entry} [pausedEntry] The timer that a switch resumed, as it was.
  */
 
 const getRunningProperties = activity => ({
@@ -78,34 +79,50 @@ export const stopTimer = async (context, { entryId }) => {
     context,
     applyStop(previousEntry, 'stopped', context.now),
   );
-  return { entry, previousEntry, startedEntry: null };
+  return { entry, previousEntry };
 };
 
 /**
- * Stops `entryId` and starts `activityId` at the same instant. The activity
- * starts even if the entry has already stopped.
+ * Stops `entryId` and, at the same instant, starts `activityId` or resumes its
+ * paused timer. The activity starts even if the entry has already stopped.
  *
  * @returns {Promise<TimerStop | null>}
  */
 export const switchTimer = async (context, { entryId, activityId }) => {
   const timerStop = await stopTimer(context, { entryId });
+  const targetEntry = await findOpenEntry(context.transaction, activityId);
+
+  if (targetEntry?.state === 'paused') {
+    await resumeTimer(context, { entryId: targetEntry.id });
+    return timerStop && { ...timerStop, pausedEntry: targetEntry };
+  }
   const startedEntry = await startTimer(context, { activityId });
   return timerStop && { ...timerStop, startedEntry };
 };
 
-/** Reverses a TimerStop, and keeps details that were added after it. */
-export const undoStop = async (context, { previousEntry, startedEntry }) => {
+// Details that were added since `openEntry` was read are kept.
+const restoreTiming = async (context, openEntry) => {
   const { transaction } = context;
+  const entry = await requireEntry(transaction, openEntry.id);
+  if (!isOpen(entry)) {
+    const { activity } = await requireActivity(transaction, entry.activityId);
+    await assertNoOpenEntry(transaction, activity);
+  }
+
+  const { state, startAt, pauses } = openEntry;
+  await saveTiming(context, { ...entry, state, startAt, pauses, endAt: null });
+};
+
+/** Reverses a TimerStop. Idempotent. */
+export const undoStop = async (context, timerStop) => {
+  const { previousEntry, startedEntry, pausedEntry } = timerStop;
   if (startedEntry) {
     await deleteEntry(context, { entryId: startedEntry.id });
   }
-
-  const entry = await requireEntry(transaction, previousEntry.id);
-  const { activity } = await requireActivity(transaction, entry.activityId);
-  await assertNoOpenEntry(transaction, activity);
-
-  const { state, startAt, pauses } = previousEntry;
-  return saveTiming(context, { ...entry, state, startAt, pauses, endAt: null });
+  if (pausedEntry) {
+    await restoreTiming(context, pausedEntry);
+  }
+  await restoreTiming(context, previousEntry);
 };
 
 /** Turns a logged moment into a timer that runs from the moment's time. */

@@ -74,9 +74,11 @@ export const getFieldValueError = (field, value) => {
     : null;
 };
 
-/** An open timer is exempt, because its values are requested when it stops. */
-export const needsDetails = (entry, group) =>
-  !isOpen(entry) &&
-  group.fields.some(
+export const listMissingFields = (entry, group) =>
+  group.fields.filter(
     field => isRequiredField(field) && entry.values[field.id] === undefined,
   );
+
+/** An open timer is exempt, because its values are requested when it stops. */
+export const needsDetails = (entry, group) =>
+  !isOpen(entry) && listMissingFields(entry, group).length > 0;

@@ -1,10 +1,42 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
+import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import { useDevice } from '../../context/DeviceContext';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
+import { useGetTodayQuery } from '../../store/entryApi';
+import LogFeedback from './components/LogFeedback';
+import TodayContent from './components/TodayContent';
+import TodayHeader from './components/TodayHeader';
+import { useLoggingActions } from './hooks/useLoggingActions';
+
+const SKELETON_HEIGHTS = [128, 182, 130];
 
 const TodayScreen = () => {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<ScreenHeader title={t('tabs.today')} />} />;
+  const { todayDate } = useDevice();
+  const query = useFocusedQuery(useGetTodayQuery, todayDate);
+  const [logResult, setLogResult] = useState(null);
+  const actions = useLoggingActions(setLogResult);
+
+  // Tracking an event can create an activity that the query has yet to return.
+  const hasFeedback =
+    logResult !== null &&
+    logResult.entry.activityId in query.data.catalog.activitiesById;
+
+  return (
+    <Screen hasTabBar header={<TodayHeader />}>
+      <QueryContent queries={[query]} skeletonHeights={SKELETON_HEIGHTS}>
+        {today => <TodayContent today={today} actions={actions} />}
+      </QueryContent>
+      {hasFeedback && (
+        <LogFeedback
+          key={logResult.entry.id}
+          logResult={logResult}
+          catalog={query.data.catalog}
+          actions={actions}
+        />
+      )}
+    </Screen>
+  );
 };
 
 export default TodayScreen;

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import { useDevice } from '../../../context/DeviceContext';
+
+/** Names `timeZone` if it is not the device's. */
+const TimeZoneNote = ({ timeZone }) => {
+  const { t } = useTranslation();
+  const device = useDevice();
+
+  if (timeZone === device.timeZone) {
+    return null;
+  }
+
+  const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
+  return (
+    <AppText variant="caption" tone="muted" className="px-1">
+      {t('entry.timeZone', { city })}
+    </AppText>
+  );
+};
+
+export default TimeZoneNote;

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useDevice } from '../../../context/DeviceContext';
+import { useServices } from '../../../context/ServicesContext';
+import { getActivityWithGroup } from '../../../domain/catalog';
+import { listEntryErrors } from '../../../domain/entryValidation';
+import { getFieldInputs, parseFieldInputs } from '../../../domain/fieldInputs';
+import { getErrorMessage } from '../../../localization/getErrorMessage';
+
+const FORM_SCHEMA = z.looseObject({ activityId: z.string() });
+
+/** Its output has the parsed values of the chosen activity's group only. */
+const createEntrySchema = ({ catalog, savedEntry, locale, clock }) =>
+  FORM_SCHEMA.transform((formValues, context) => {
+    const { fields } = getActivityWithGroup(
+      catalog,
+      formValues.activityId,
+    ).group;
+    const parsed = parseFieldInputs(fields, formValues.values, locale);
+    const properties = { ...formValues, values: parsed.values };
+    const now = clock.getCurrentTime();
+
+    const addIssue = ({ path, error }) =>
+      context.addIssue({
+        code: 'custom',
+        path,
+        message: getErrorMessage(error),
+      });
+
+    Object.entries(parsed.errors).forEach(([fieldId, error]) =>
+      addIssue({ path: ['values', fieldId], error }),
+    );
+    listEntryErrors(properties, { fields, savedEntry, now }).forEach(addIssue);
+    return properties;
+  });
+
+// Every group's fields have an input, so choosing another activity and then the
+// first one again loses no value.
+const getFormValues = (entry, catalog, locale) => ({
+  activityId: entry.activityId,
+  kind: entry.kind,
+  startAt: entry.startAt,
+  endAt: entry.endAt,
+  values: getFieldInputs(
+    catalog.groups.flatMap(group => group.fields),
+    entry.values,
+    locale,
+  ),
+  note: entry.note,
+  photoIds: entry.photoIds,
+});
+
+/**
+ * With `isEditing`, only changed values are validated, and inputs that the user
+ * has not changed follow `entry`, such as the end of a timer that just stopped.
+ */
+export const useEntryForm = ({ entry, catalog, isEditing = false }) => {
+  const { clock } = useServices();
+  const locale = useDevice();
+  const savedEntry = isEditing ? entry : null;
+  const formValues = useMemo(
+    () => getFormValues(entry, catalog, locale),
+    [entry, catalog, locale],
+  );
+
+  return useForm({
+    mode: 'onChange',
+    defaultValues: formValues,
+    values: isEditing ? formValues : undefined,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resolver: zodResolver(
+      createEntrySchema({ catalog, savedEntry, locale, clock }),
+    ),
+  });
+};

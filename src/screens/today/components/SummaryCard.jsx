@@ -1,0 +1,55 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import DayAxis from '../../../components/DayAxis';
+import Icon from '../../../components/Icon';
+import Touchable from '../../../components/Touchable';
+import { useTheme } from '../../../context/ThemeContext';
+import { summarizeSlices } from '../../../domain/dayTotals';
+import { formatDuration } from '../../../localization/formatDuration';
+import SummaryTimeline from './SummaryTimeline';
+
+const SummaryCard = ({ date, slices, catalog, now }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { totalMs, momentCount } = summarizeSlices(slices);
+  const total = formatDuration(totalMs);
+  const caption = t('today.summary.caption', { count: momentCount });
+
+  return (
+    <Touchable
+      label={t('today.summary.open')}
+      accessibilityValue={{ text: `${total} ${caption}` }}
+      onPress={() => navigation.navigate('Day', { date })}
+    >
+      <Card className="gap-1.5">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+            <AppText variant="figure">{total}</AppText>
+            <AppText variant="caption" tone="muted">
+              {caption}
+            </AppText>
+          </View>
+          <Icon
+            icon={faChevronRight}
+            size={13}
+            color={colors.foregroundMuted}
+          />
+        </View>
+        <SummaryTimeline
+          date={date}
+          slices={slices}
+          catalog={catalog}
+          now={now}
+        />
+        <DayAxis />
+      </Card>
+    </Touchable>
+  );
+};
+
+export default SummaryCard;

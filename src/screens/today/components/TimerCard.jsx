@@ -1,0 +1,82 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Touchable from '../../../components/Touchable';
+import { GROUP_ICONS } from '../../../constants/groupIcons';
+import { useFormatters } from '../../../context/DeviceContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { getActivityWithGroup } from '../../../domain/catalog';
+import { getAutoStopDeadline } from '../../../domain/timers';
+import ElapsedTime from '../../entry/components/ElapsedTime';
+import TimerControls from './TimerControls';
+
+const getStatus = entry => {
+  if (entry.state === 'paused') {
+    return { key: 'today.timer.pausedAt', at: entry.pauses.at(-1).startAt };
+  }
+  const deadline = getAutoStopDeadline(entry);
+  return deadline === null
+    ? { key: 'today.timer.since', at: entry.startAt }
+    : { key: 'today.timer.stopsAt', at: deadline };
+};
+
+const TimerCard = ({ entry, catalog, actions }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useFormatters();
+  const { colors, getAccent } = useTheme();
+  const { activity, group } = getActivityWithGroup(catalog, entry.activityId);
+  const accent = getAccent(group.color);
+  const isPaused = entry.state === 'paused';
+  const status = getStatus(entry);
+  const statusText = t(status.key, { time: formatTime(status.at) });
+
+  return (
+    <View
+      className="rounded-3xl px-4 pb-3.5"
+      style={{
+        backgroundColor: isPaused ? colors.surfaceVariant : accent.tint,
+      }}
+    >
+      <Touchable
+        label={t('today.timer.edit', { name: activity.name })}
+        accessibilityValue={{ text: statusText }}
+        className="min-h-[44px] flex-row items-center gap-2 pb-2 pt-3"
+        onPress={() =>
+          navigation.navigate('EntryDetail', { entryId: entry.id })
+        }
+      >
+        <Icon icon={GROUP_ICONS[group.icon]} size={14} color={accent.color} />
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <AppText variant="label" className="shrink">
+            {activity.name}
+          </AppText>
+          <AppText variant="caption" tone="secondary">
+            {statusText}
+          </AppText>
+        </View>
+        <Icon icon={faChevronRight} size={13} color={colors.foregroundMuted} />
+      </Touchable>
+      <View className="flex-row flex-wrap items-center justify-between gap-1">
+        <ElapsedTime
+          entry={entry}
+          variant="screenTitle"
+          tone={isPaused ? 'muted' : 'foreground'}
+        />
+        <TimerControls
+          entry={entry}
+          name={activity.name}
+          color={accent.color}
+          groups={catalog.groups}
+          actions={actions}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default memo(TimerCard);

@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
+import { isActive } from '../../../domain/catalog';
+import { groupSlicesByGroup } from '../../../domain/dayTotals';
+import { useDaySlices } from '../../../hooks/useDaySlices';
+import BackupReminder from '../../backup/components/BackupReminder';
+import CalendarSection from '../../calendar/components/CalendarSection';
+import FirstGroupPrompt from '../../group/components/FirstGroupPrompt';
+import CardTransition from './CardTransition';
+import GroupCard from './GroupCard';
+import IncompleteEntriesCard from './IncompleteEntriesCard';
+import SummaryCard from './SummaryCard';
+import TimerCard from './TimerCard';
+
+const TodayFooter = memo(({ onEntryLogged }) => (
+  <>
+    <CalendarSection onEntryLogged={onEntryLogged} />
+    <BackupReminder />
+  </>
+));
+
+const TodayContent = ({ today, actions }) => {
+  const { catalog, openEntries } = today;
+  const { days, now } = useDaySlices(today);
+  const [{ date, slices }] = days;
+  const groups = catalog.groups.filter(isActive);
+  const slicesByGroup = groupSlicesByGroup(slices, catalog);
+
+  return (
+    <>
+      {(groups.length > 0 || slices.length > 0) && (
+        <SummaryCard date={date} slices={slices} catalog={catalog} now={now} />
+      )}
+      <LayoutAnimationConfig skipEntering>
+        {openEntries.map(entry => (
+          <CardTransition key={entry.id}>
+            <TimerCard entry={entry} catalog={catalog} actions={actions} />
+          </CardTransition>
+        ))}
+        <IncompleteEntriesCard slices={slices} catalog={catalog} />
+        {groups.map(group => (
+          <CardTransition key={group.id}>
+            <GroupCard
+              group={group}
+              slices={slicesByGroup.get(group.id) ?? []}
+              openEntries={openEntries}
+              actions={actions}
+            />
+          </CardTransition>
+        ))}
+      </LayoutAnimationConfig>
+      {groups.length > 0 ? (
+        <TodayFooter onEntryLogged={actions.showEntry} />
+      ) : (
+        <FirstGroupPrompt />
+      )}
+    </>
+  );
+};
+
+export default memo(TodayContent);

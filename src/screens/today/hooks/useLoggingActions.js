@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { deleteEntry, logMoment } from '../../../commands/entryCommands';
+import { runQuickAction } from '../../../commands/runQuickAction';
+import {
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+  stopTimer,
+  switchTimer,
+  undoStop,
+} from '../../../commands/timerCommands';
+import { useServices } from '../../../context/ServicesContext';
+import { executeCommand } from '../../../store/executeCommand';
+import { runWithErrorToast, showSuccessToast } from '../../../utils/toasts';
+
+/**
+ * A TimerStop, or `{ entry }` for an entry that was just created.
+ *
+ * @typedef {TimerStop | { entry: Entry }} LogResult
+ */
+
+/**
+ * Returns Today's handlers as one stable object, so that memoised cards do not
+ * re-render. `setLogResult` receives a LogResult, or null when it is dismissed.
+ */
+export const useLoggingActions = setLogResult => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { haptics } = useServices();
+
+  return useMemo(() => {
+    // Resolves to undefined after a failure, and to null if nothing changed.
+    const runCommand = async (command, input, onChange) => {
+      const { value } = await runWithErrorToast(() =>
+        dispatch(executeCommand(command, input)),
+      );
+      if (value) {
+        haptics.playImpact();
+        onChange?.(value);
+      }
+      return value;
+    };
+
+    const showEntry = entry => setLogResult({ entry });
+    const dismissLogResult = () => setLogResult(null);
+
+    return {
+      showEntry,
+      dismissLogResult,
+      logMoment: activityId => runCommand(logMoment, { activityId }, showEntry),
+      startTimer: activityId => runCommand(startTimer, { activityId }),
+      pauseTimer: entryId => runCommand(pauseTimer, { entryId }),
+      resumeTimer: entryId => runCommand(resumeTimer, { entryId }),
+      stopTimer: entryId => runCommand(stopTimer, { entryId }, setLogResult),
+      switchTimer: (entryId, activityId) =>
+        runCommand(switchTimer, { entryId, activityId }, setLogResult),
+      runQuickAction: async (quickActionId, activityName) => {
+        const input = { quickActionId };
+        if ((await runCommand(runQuickAction, input, showEntry)) === null) {
+          showSuccessToast(
+            t('today.timer.alreadyOpen', { name: activityName }),
+          );
+        }
+      },
+      undoLogResult: logResult =>
+        runWithErrorToast(() =>
+          dispatch(
+            logResult.previousEntry
+              ? executeCommand(undoStop, logResult)
+              : executeCommand(deleteEntry, { entryId: logResult.entry.id }),
+          ),
+        ),
+    };
+  }, [dispatch, haptics, setLogResult, t]);
+};
