@@ -12,11 +12,12 @@ export const readInstallation = async transaction => {
 };
 
 export const ensureInstallation = async (transaction, createId) => {
-  await transaction.execute(
-    `INSERT INTO installation SELECT ?, ?
-      WHERE NOT EXISTS (SELECT 1 FROM installation)`,
-    [createId(), createId()],
-  );
+  if (!(await readInstallation(transaction))) {
+    await transaction.execute('INSERT INTO installation VALUES (?, ?)', [
+      createId(),
+      createId(),
+    ]);
+  }
   return readInstallation(transaction);
 };
 

@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, renderApp } from '../../support/renderApp';
+
+const renderLockedApp = outcome =>
+  renderApp({
+    settings: { isAppLockEnabled: true },
+    configureServices: ({ deviceSecurity }) => {
+      deviceSecurity.state.outcome = outcome;
+    },
+  });
+
+const queryTodayHeading = () =>
+  screen.queryByRole('heading', { name: 'Today' });
+
+describe('AppLockGate', () => {
+  it('hides the app when the launch prompt is cancelled', async () => {
+    await renderLockedApp('cancelled');
+
+    expect(screen.getByText('Hourgrove is locked')).toBeOnTheScreen();
+    expect(queryTodayHeading()).toBeNull();
+  });
+
+  it.each(['authenticated', 'unavailable'])(
+    'shows the app when Unlock ends as %s',
+    async outcome => {
+      const app = await renderLockedApp('cancelled');
+      app.services.deviceSecurity.state.outcome = outcome;
+
+      await pressButton('Unlock');
+
+      expect(queryTodayHeading()).toBeOnTheScreen();
+    },
+  );
+
+  it('locks when the app enters the background', async () => {
+    const app = await renderLockedApp('authenticated');
+
+    await app.enterBackground();
+
+    expect(queryTodayHeading()).toBeNull();
+  });
+
+  it('prompts once for each return from the background', async () => {
+    const app = await renderLockedApp('cancelled');
+
+    await app.enterBackground();
+    await app.enterForeground();
+    await app.enterForeground();
+
+    expect(app.services.deviceSecurity.state.promptCount).toBe(2);
+  });
+
+  it('does not lock by default', async () => {
+    const app = await renderApp();
+
+    await app.enterBackground();
+
+    expect(queryTodayHeading()).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, renderApp } from '../../support/renderApp';
+
+const renderFirstLaunch = () =>
+  renderApp({ settings: { hasCompletedOnboarding: false } });
+
+const openPermissionsStep = async () => {
+  const app = await renderFirstLaunch();
+  await pressButton('Continue');
+  await pressButton('Continue');
+  return app;
+};
+
+const listPermissionStatuses = ({ services }) =>
+  ['healthSource', 'calendarSource', 'locationSource', 'notifier'].map(
+    name => services[name].state.permissionStatus,
+  );
+
+describe('OnboardingScreen', () => {
+  it('explains what a lost phone means', async () => {
+    await renderFirstLaunch();
+
+    await pressButton('Continue');
+
+    expect(
+      screen.getByText(/a lost phone takes your records/),
+    ).toBeOnTheScreen();
+  });
+
+  it('leads to the empty Today without any permission', async () => {
+    await openPermissionsStep();
+
+    await pressButton('Get started');
+
+    expect(screen.getByText('Create your first group')).toBeOnTheScreen();
+  });
+
+  it('requests only the permission that the user allows', async () => {
+    const app = await openPermissionsStep();
+
+    await pressButton('Allow Calendar');
+
+    expect(listPermissionStatuses(app)).toEqual([
+      'undetermined',
+      'granted',
+      'undetermined',
+      'undetermined',
+    ]);
+  });
+
+  it('opens the system settings for a denied permission', async () => {
+    const { services } = await openPermissionsStep();
+    services.notifier.state.promptAnswer = 'denied';
+    await pressButton('Allow Notifications');
+
+    await pressButton('Notifications: off. Change in Settings');
+
+    expect(services.linking.state.settingsOpenCount).toBe(1);
+  });
+
+  it('is not shown again after Skip', async () => {
+    const app = await renderFirstLaunch();
+    await pressButton('Skip');
+
+    await app.relaunchApp('15:00');
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import licences from '../../../assets/licences.json';
+import packageInfo from '../../../package.json';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
+
+const openSettings = async () => {
+  const app = await renderApp();
+  await openTab('Settings');
+  return app;
+};
+
+describe('SettingsScreen', () => {
+  it('keeps the appearance across a relaunch', async () => {
+    const app = await openSettings();
+
+    await pressControl('radio', 'Dark');
+    await app.relaunchApp('15:00');
+
+    expect(app.getState().settings.appearance).toBe('dark');
+  });
+
+  it('turns the entry sheet off', async () => {
+    const app = await openSettings();
+
+    await pressControl('switch', 'Ask for details');
+
+    expect(app.getState().settings.opensEntrySheet).toBe(false);
+  });
+
+  it('shows an error and keeps the setting when the write fails', async () => {
+    const app = await openSettings();
+    app.services.storage.state.writeError = new Error('disk full');
+
+    await pressControl('switch', 'Ask for details');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/nothing was changed/);
+    expect(
+      screen.getByRole('switch', { name: 'Ask for details' }),
+    ).toBeChecked();
+  });
+
+  it('opens the disclaimer', async () => {
+    await openSettings();
+
+    await pressButton('Disclaimer');
+
+    expect(screen.getByText('Not medical advice')).toBeOnTheScreen();
+  });
+});
+
+describe('LicencesScreen', () => {
+  it('shows the text of a licence', async () => {
+    await openSettings();
+    await pressButton('About');
+    await pressButton('Licences');
+
+    await pressButton('Reddit Sans');
+
+    expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
+  });
+
+  it('lists every dependency', () => {
+    const listedNames = licences.map(licence => licence.name);
+
+    expect(listedNames).toEqual(
+      expect.arrayContaining(Object.keys(packageInfo.dependencies)),
+    );
+  });
+});

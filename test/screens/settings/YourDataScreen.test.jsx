@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+import { loadWeather } from '../../../src/weather/loadWeather';
+import {
+  BASIC_CATALOG,
+  buildEntry,
+  buildInterval,
+  buildMoment,
+} from '../../support/builders';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
+
+const RECORDS = { ...BASIC_CATALOG, entries: [buildEntry(), buildMoment()] };
+
+const renderSettings = async () => {
+  const app = await renderApp({ records: RECORDS });
+  await openTab('Settings');
+  return app;
+};
+
+const openYourData = async () => {
+  const app = await renderSettings();
+  await pressButton('Your data');
+  return app;
+};
+
+describe('YourDataScreen', () => {
+  it('counts the stored entries', async () => {
+    await openYourData();
+
+    expect(screen.getByLabelText('2 entries')).toBeOnTheScreen();
+  });
+
+  it('lists the recipient of a weather request', async () => {
+    const app = await renderSettings();
+    await app.dispatchAction((_dispatch, _getState, services) =>
+      loadWeather(services, {
+        lat: 1,
+        lon: 2,
+        ...buildInterval('00:00', '12:00'),
+      }),
+    );
+
+    await pressButton('Your data');
+    await pressButton('1 weather request this week');
+
+    expect(screen.getByText('api.open-meteo.com')).toBeOnTheScreen();
+  });
+
+  it('keeps names off the Lock Screen by default', async () => {
+    await openYourData();
+
+    expect(
+      screen.getByRole('switch', { name: 'Names on the Lock Screen' }),
+    ).not.toBeChecked();
+  });
+
+  it.each([
+    ['authenticated', true],
+    ['cancelled', false],
+    ['unavailable', false],
+  ])(
+    'after the outcome %s sets isAppLockEnabled to %s',
+    async (outcome, expected) => {
+      const app = await openYourData();
+      app.services.deviceSecurity.state.outcome = outcome;
+
+      await pressControl('switch', 'Lock the app');
+
+      expect(app.getState().settings.isAppLockEnabled).toBe(expected);
+    },
+  );
+
+  it('disables Erase until the warning is acknowledged', async () => {
+    await openYourData();
+
+    await pressButton('Erase everything');
+
+    expect(screen.getByRole('button', { name: 'Erase' })).toBeDisabled();
+  });
+
+  it('returns to onboarding after erasing', async () => {
+    await openYourData();
+
+    await pressButton('Erase everything');
+    await pressControl('switch', 'I know this can’t be undone');
+    await pressButton('Erase');
+
+    expect(screen.getByText('No account to make')).toBeOnTheScreen();
+  });
+});
