@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import FormTextField from '../../../components/FormTextField';
-import IconButton from '../../../components/IconButton';
+import StepButton from '../../../components/StepButton';
 import { FOCUS_SETTING_RANGES } from '../../../domain/focusSettings';
 
 /** The integer setting `name`, typed or moved to the adjacent multiple of `step`. */
@@ -31,15 +31,13 @@ const StepperField = ({ control, name, unit, step = 1 }) => {
       }
       accessory={
         <>
-          <IconButton
-            variant="filled"
+          <StepButton
             icon={faMinus}
             label={t('focusSettings.decrease', { label })}
             disabled={value <= min}
             onPress={() => setValue((Math.ceil(value / step) - 1) * step)}
           />
-          <IconButton
-            variant="filled"
+          <StepButton
             icon={faPlus}
             label={t('focusSettings.increase', { label })}
             disabled={value >= max}
