@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { trackCalendarEvent } from '../../../commands/trackCalendarEvent';
+import { trackCalendarEvent } from '../../../commands/calendarCommands';
 import ActivityPickerSheet from '../../../components/ActivityPickerSheet';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
