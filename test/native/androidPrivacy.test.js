@@ -29,7 +29,17 @@ const ALLOWED_PERMISSIONS = [
   'com.android.vending.BILLING',
 ];
 
-const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external', 'device_root', 'device_file', 'device_database', 'device_sharedpref'];
+const BACKUP_DOMAINS = [
+  'root',
+  'file',
+  'database',
+  'sharedpref',
+  'external',
+  'device_root',
+  'device_file',
+  'device_database',
+  'device_sharedpref',
+];
 
 const { application } = readXml(ANDROID_MANIFEST_PATH).manifest;
 
@@ -45,13 +55,18 @@ it('turns off Android backup', () => {
   });
 });
 
-it.each(['cloud-backup', 'device-transfer'])('excludes every storage domain from %s', transferMode => {
-  const rules = readXml('android/app/src/main/res/xml/data_extraction_rules.xml');
+it.each(['cloud-backup', 'device-transfer'])(
+  'excludes every storage domain from %s',
+  transferMode => {
+    const rules = readXml(
+      'android/app/src/main/res/xml/data_extraction_rules.xml',
+    );
 
-  expect(rules['data-extraction-rules'][transferMode]).toEqual({
-    exclude: BACKUP_DOMAINS.map(domain => ({ domain, path: '.' })),
-  });
-});
+    expect(rules['data-extraction-rules'][transferMode]).toEqual({
+      exclude: BACKUP_DOMAINS.map(domain => ({ domain, path: '.' })),
+    });
+  },
+);
 
 it("removes the service that uploads Play Billing's logs", () => {
   expect(application.service).toContainEqual({

@@ -2,46 +2,66 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { listNativeCalls } from './support/nativeCalls';
 import { listNativeFiles, readText } from './support/nativeFiles';
-import { listKotlinMethods, listObjcMethods, listSwiftMethods } from './support/nativeMethods';
+import {
+  listKotlinMethods,
+  listObjcMethods,
+  listSwiftMethods,
+} from './support/nativeMethods';
 
 const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/hourgrove';
 
 const objcMethods = listObjcMethods();
 const swiftMethods = listSwiftMethods();
 
-const calls = readdirSync('src/services').flatMap(name => listNativeCalls(readText(`src/services/${name}`)));
+const calls = readdirSync('src/services').flatMap(name =>
+  listNativeCalls(readText(`src/services/${name}`)),
+);
 
 // React Native supplies the promise parameters itself.
 const toCall = (platform, { moduleName, methodName, parameterTypes }) => ({
   platform,
   moduleName,
   methodName,
-  argumentCount: parameterTypes.filter(type => !type.includes('Promise')).length,
+  argumentCount: parameterTypes.filter(type => !type.includes('Promise'))
+    .length,
 });
 
 const exportedCalls = [
   ...listKotlinMethods().map(method => toCall('android', method)),
-  ...objcMethods.map(method => toCall('ios', { ...method, methodName: method.selector.split(':')[0] })),
+  ...objcMethods.map(method =>
+    toCall('ios', { ...method, methodName: method.selector.split(':')[0] }),
+  ),
 ];
 
-it.each(calls)('$platform exports $moduleName $methodName with $argumentCount parameters', call => {
-  expect(exportedCalls).toContainEqual(call);
-});
+it.each(calls)(
+  '$platform exports $moduleName $methodName with $argumentCount parameters',
+  call => {
+    expect(exportedCalls).toContainEqual(call);
+  },
+);
 
-it.each(exportedCalls)('JavaScript calls $moduleName $methodName on $platform', call => {
-  expect(calls).toContainEqual(call);
-});
+it.each(exportedCalls)(
+  'JavaScript calls $moduleName $methodName on $platform',
+  call => {
+    expect(calls).toContainEqual(call);
+  },
+);
 
-it.each(objcMethods)('Swift implements $moduleName $selector with the exported types', method => {
-  expect(swiftMethods).toContainEqual(method);
-});
+it.each(objcMethods)(
+  'Swift implements $moduleName $selector with the exported types',
+  method => {
+    expect(swiftMethods).toContainEqual(method);
+  },
+);
 
 it.each(
   listNativeFiles('.kt')
     .map(filePath => path.basename(filePath, '.kt'))
     .filter(className => className.endsWith('Module')),
 )('HourgrovePackage registers %s', className => {
-  expect(readText(`${KOTLIN_DIRECTORY}/HourgrovePackage.kt`)).toContain(`${className}.NAME to ::${className}`);
+  expect(readText(`${KOTLIN_DIRECTORY}/HourgrovePackage.kt`)).toContain(
+    `${className}.NAME to ::${className}`,
+  );
 });
 
 it.each([
@@ -51,6 +71,16 @@ it.each([
   const quantityNames = readText(filePath).match(/(?<=^ +")\w+(?=")/gm);
 
   expect(quantityNames.sort()).toEqual([
-    'activeEnergy', 'bloodOxygen', 'distance', 'exerciseTime', 'floors', 'heartRate', 'heartRateVariability', 'respiratoryRate', 'restingHeartRate', 'steps', 'weight',
+    'activeEnergy',
+    'bloodOxygen',
+    'distance',
+    'exerciseTime',
+    'floors',
+    'heartRate',
+    'heartRateVariability',
+    'respiratoryRate',
+    'restingHeartRate',
+    'steps',
+    'weight',
   ]);
 });

@@ -42,5 +42,8 @@ it('requests approximate location by default', () => {
 });
 
 it('allows no cleartext request to an internet host', () => {
-  expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
+  expect(infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
 });

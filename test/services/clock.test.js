@@ -2,7 +2,9 @@ import { NativeModules } from 'react-native';
 import { createClock } from '../../src/services/clock';
 
 const createClockWithOffset = offsetMinutes => {
-  NativeModules.HourgroveTimeZone = { getUtcOffsetMinutes: () => offsetMinutes };
+  NativeModules.HourgroveTimeZone = {
+    getUtcOffsetMinutes: () => offsetMinutes,
+  };
   return createClock();
 };
 
@@ -12,11 +14,15 @@ it.each([
 ])('returns the native offset of %s', (timeZone, offsetMinutes) => {
   const clock = createClockWithOffset(offsetMinutes);
 
-  expect(clock.getUtcOffsetMinutes(timeZone, Date.UTC(2026, 0))).toBe(offsetMinutes);
+  expect(clock.getUtcOffsetMinutes(timeZone, Date.UTC(2026, 0))).toBe(
+    offsetMinutes,
+  );
 });
 
 it('throws a RangeError for a zone that the platform does not know', () => {
   const clock = createClockWithOffset(null);
 
-  expect(() => clock.getUtcOffsetMinutes('Mars/Olympus', 0)).toThrow(RangeError);
+  expect(() => clock.getUtcOffsetMinutes('Mars/Olympus', 0)).toThrow(
+    RangeError,
+  );
 });

@@ -15,7 +15,9 @@ const listPackageFiles = (subdirectory, namePattern) =>
 
 // An .aar, such as notifee's core, is a zip that holds its manifest as text.
 const readArchiveManifest = filePath => {
-  const members = unzipSync(readFileSync(filePath), { filter: ({ name }) => name === 'AndroidManifest.xml' });
+  const members = unzipSync(readFileSync(filePath), {
+    filter: ({ name }) => name === 'AndroidManifest.xml',
+  });
   return parseXml(strFromU8(members['AndroidManifest.xml']));
 };
 
@@ -26,11 +28,15 @@ const readArchiveManifest = filePath => {
 export const listMergedPermissions = () => {
   const declarations = [
     readXml(ANDROID_MANIFEST_PATH),
-    ...listPackageFiles('android/src/main', /^AndroidManifest.*\.xml$/).map(readXml),
+    ...listPackageFiles('android/src/main', /^AndroidManifest.*\.xml$/).map(
+      readXml,
+    ),
     ...listPackageFiles('android/libs', /\.aar$/).map(readArchiveManifest),
   ].flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
 
-  const removedNames = declarations.filter(({ node }) => node === 'remove').map(({ name }) => name);
+  const removedNames = declarations
+    .filter(({ node }) => node === 'remove')
+    .map(({ name }) => name);
   const names = new Set(declarations.map(({ name }) => name));
   return [...names].filter(name => !removedNames.includes(name)).sort();
 };

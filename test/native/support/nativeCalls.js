@@ -2,6 +2,7 @@ import { parseSync, traverse } from '@babel/core';
 
 const PLATFORMS = ['android', 'ios'];
 const NATIVE_CALLEE_PATTERN = /^(?:NativeModules\.)?(Hourgrove\w+)\.(\w+)$/;
+const EMITTER_PATTERN = /^new NativeEventEmitter\(.*(Hourgrove\w+)\)$/;
 const EARLY_RETURN_PATTERN = /^if \(Platform\.OS !== '(\w+)'\) {\s*return\b/;
 
 const getEarlyReturnPlatform = statementPath =>
@@ -19,7 +20,10 @@ const getPlatforms = nodePath => {
   if (nodePath.isProgram()) {
     return PLATFORMS;
   }
-  if (nodePath.isObjectProperty() && PLATFORMS.includes(nodePath.node.key.name)) {
+  if (
+    nodePath.isObjectProperty() &&
+    PLATFORMS.includes(nodePath.node.key.name)
+  ) {
     return [nodePath.node.key.name];
   }
   if (nodePath.isStatement() && getEarlyReturnPlatform(nodePath)) {
@@ -32,21 +36,49 @@ const getPlatforms = nodePath => {
   return getPlatforms(nodePath.parentPath);
 };
 
+const getMethodCalls = callPath => {
+  const match = callPath.get('callee').toString().match(NATIVE_CALLEE_PATTERN);
+  if (!match) {
+    return [];
+  }
+  const [, moduleName, methodName] = match;
+  const argumentCount = callPath.node.arguments.length;
+  return getPlatforms(callPath).map(platform => ({
+    platform,
+    moduleName,
+    methodName,
+    argumentCount,
+  }));
+};
+
+// NativeEventEmitter calls two methods, which iOS modules inherit.
+const getEmitterCalls = newPath => {
+  const match = newPath.toString().match(EMITTER_PATTERN);
+  if (!match || !getPlatforms(newPath).includes('android')) {
+    return [];
+  }
+  return ['addListener', 'removeListeners'].map(methodName => ({
+    platform: 'android',
+    moduleName: match[1],
+    methodName,
+    argumentCount: 1,
+  }));
+};
+
 /** Returns each call to one of the app's native modules, once per platform. */
 export const listNativeCalls = source => {
   const calls = [];
-  const syntaxTree = parseSync(source, { configFile: false, parserOpts: { plugins: ['jsx'], attachComment: false } });
+  const syntaxTree = parseSync(source, {
+    configFile: false,
+    parserOpts: { plugins: ['jsx'], attachComment: false },
+  });
 
   traverse(syntaxTree, {
     CallExpression: callPath => {
-      const match = callPath.get('callee').toString().match(NATIVE_CALLEE_PATTERN);
-      if (match) {
-        const [, moduleName, methodName] = match;
-        const argumentCount = callPath.node.arguments.length;
-        for (const platform of getPlatforms(callPath)) {
-          calls.push({ platform, moduleName, methodName, argumentCount });
-        }
-      }
+      calls.push(...getMethodCalls(callPath));
+    },
+    NewExpression: newPath => {
+      calls.push(...getEmitterCalls(newPath));
     },
   });
   return calls;

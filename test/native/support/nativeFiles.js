@@ -24,7 +24,9 @@ const xmlParser = new XMLParser({
 
 export const listNativeFiles = (...extensions) =>
   SOURCE_DIRECTORIES.flatMap(directory =>
-    readdirSync(directory, { recursive: true }).map(name => path.join(directory, name)),
+    readdirSync(directory, { recursive: true }).map(name =>
+      path.join(directory, name),
+    ),
   ).filter(filePath => extensions.includes(path.extname(filePath)));
 
 export const readText = filePath => readFileSync(filePath, 'utf8');

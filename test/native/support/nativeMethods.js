@@ -1,7 +1,8 @@
 import { listNativeFiles, readText } from './nativeFiles';
 import { findNodes, parseSource } from './syntaxTree';
 
-const OBJC_EXPORT_PATTERN = /^RCT_EXTERN_\w*METHOD\(([^]*?)\)\n(?=\n|@end|RCT_)/gm;
+const OBJC_EXPORT_PATTERN =
+  /^RCT_EXTERN_\w*METHOD\(([^]*?)\)\n(?=\n|@end|RCT_)/gm;
 const OBJC_PARAMETER_PATTERN = /\(([^)]*)\)\s*\w+\s*/g;
 const SWIFT_EXPORT_PATTERN = /^@objc\(([\w:]+)\)/;
 
@@ -33,13 +34,17 @@ export const listObjcMethods = () =>
   });
 
 const findSwiftExports = (parent, kind) =>
-  findNodes(parent, kind).filter(node => SWIFT_EXPORT_PATTERN.test(node.text()));
+  findNodes(parent, kind).filter(node =>
+    SWIFT_EXPORT_PATTERN.test(node.text()),
+  );
 
 const getObjcName = node => node.text().match(SWIFT_EXPORT_PATTERN)[1];
 
 export const listSwiftMethods = () =>
   readSources('.swift')
-    .flatMap(source => findSwiftExports(parseSource('swift', source), 'class_declaration'))
+    .flatMap(source =>
+      findSwiftExports(parseSource('swift', source), 'class_declaration'),
+    )
     .flatMap(classNode =>
       findSwiftExports(classNode, 'function_declaration').map(functionNode => ({
         moduleName: getObjcName(classNode),

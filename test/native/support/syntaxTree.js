@@ -12,4 +12,6 @@ export const findNodes = (node, kind) => node.findAll({ rule: { kind } });
 const isSyntaxError = node => node.kind() === 'ERROR' || node.text() === '';
 
 export const listErrorLines = node =>
-  isSyntaxError(node) ? [node.range().start.line + 1] : node.children().flatMap(listErrorLines);
+  isSyntaxError(node)
+    ? [node.range().start.line + 1]
+    : node.children().flatMap(listErrorLines);

@@ -16,10 +16,14 @@ const listPathEntries = (id, parentDirectory) => {
     return [[id, relativePath]];
   }
   const filePath = path.join(parentDirectory, relativePath);
-  return children ? children.flatMap(childId => listPathEntries(childId, filePath)) : [[id, filePath]];
+  return children
+    ? children.flatMap(childId => listPathEntries(childId, filePath))
+    : [[id, filePath]];
 };
 
-const pathsById = Object.fromEntries(listPathEntries(rootObject.mainGroup, 'ios'));
+const pathsById = Object.fromEntries(
+  listPathEntries(rootObject.mainGroup, 'ios'),
+);
 
 const listPhaseFiles = (target, phaseType) =>
   target.buildPhases
@@ -42,6 +46,8 @@ export const targets = rootObject.targets
     sources: listPhaseFiles(target, 'PBXSourcesBuildPhase'),
     resources: listPhaseFiles(target, 'PBXResourcesBuildPhase'),
     embeddedProducts: listPhaseFiles(target, 'PBXCopyFilesBuildPhase'),
-    dependencies: target.dependencies.map(id => objects[objects[id].target].name),
+    dependencies: target.dependencies.map(
+      id => objects[objects[id].target].name,
+    ),
     settings: getReleaseSettings(target),
   }));
