@@ -19,6 +19,11 @@ export const listVisibleMetrics = (chartPrefs, metrics) => {
     .map(pref => metricsById.get(pref.metric));
 };
 
+export const isChartVisible = (chartPrefs, metricId) =>
+  applyDefaults(chartPrefs).some(
+    pref => pref.metric === metricId && pref.visible,
+  );
+
 /** A chart that becomes visible is the last in display order. */
 export const setChartVisibility = (chartPrefs, metricId, visible) => [
   ...applyDefaults(chartPrefs).filter(pref => pref.metric !== metricId),

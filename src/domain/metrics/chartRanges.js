@@ -1,9 +1,10 @@
-import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../durations';
+import { DAY_MS, HOUR_MS, HOURS_PER_DAY, MINUTES_PER_HOUR } from '../durations';
 import {
   addDays,
   countDaysBetween,
   getLocalDay,
   getTimestampAtMinute,
+  getWallTime,
   listDates,
 } from '../localTime';
 
@@ -19,6 +20,8 @@ import {
 
 export const RANGE_DAY_COUNTS = { day: 1, week: 7, month: 30, threeMonths: 90 };
 
+export const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
+
 /** @returns {ChartRange} */
 export const getChartRange = (rangeName, toDate) => ({
   fromDate: addDays(toDate, 1 - RANGE_DAY_COUNTS[rangeName]),
@@ -32,22 +35,36 @@ export const countBuckets = range =>
     ? HOURS_PER_DAY
     : countDaysBetween(range.fromDate, range.toDate) + 1;
 
-/** @returns {Interval[]} */
-export const listHourBuckets = day =>
-  Array.from({ length: HOURS_PER_DAY }, (_, hour) => ({
-    startAt: getTimestampAtMinute(day, hour * MINUTES_PER_HOUR),
-    endAt: getTimestampAtMinute(day, (hour + 1) * MINUTES_PER_HOUR),
-  }));
+export const getWallHour = (clock, timeZone, timestampMs) =>
+  Math.floor((getWallTime(clock, timeZone, timestampMs) % DAY_MS) / HOUR_MS);
 
-/** @returns {Interval[]} The buckets of `range` in the device's zone. */
-export const listBuckets = (clock, range) => {
+/** @returns {Interval} */
+export const getHourBucket = (day, hour) => ({
+  startAt: getTimestampAtMinute(day, hour * MINUTES_PER_HOUR),
+  endAt: getTimestampAtMinute(day, (hour + 1) * MINUTES_PER_HOUR),
+});
+
+/**
+ * Returns the buckets of `range` in the device's zone. `hasStarted` is false for
+ * a bucket after `now`, and for a skipped hour.
+ *
+ * @returns {Array<{ date: string, startAt: number, endAt: number, hasStarted: boolean }>}
+ */
+export const listBuckets = (clock, range, now) => {
   const timeZone = clock.getTimeZone();
   const days = listDates(range.fromDate, range.toDate).map(date =>
     getLocalDay(clock, timeZone, date),
   );
-  return isHourlyRange(range) ? listHourBuckets(days[0]) : days;
-};
+  const createBucket = (date, { startAt, endAt }) => ({
+    date,
+    startAt,
+    endAt,
+    hasStarted: startAt <= now && startAt < endAt,
+  });
 
-/** False for a bucket in the future, and for a skipped hour. */
-export const hasBucketStarted = ({ startAt, endAt }, now) =>
-  startAt <= now && startAt < endAt;
+  return isHourlyRange(range)
+    ? HOURS.map(hour =>
+        createBucket(range.fromDate, getHourBucket(days[0], hour)),
+      )
+    : days.map(day => createBucket(day.date, day));
+};

@@ -8,7 +8,7 @@ const ChartCursorContext = createContext(null);
 const CursorIndexContext = createContext(null);
 
 // A position is a fraction of the time axis, so it stays valid in another range.
-const END_POSITION = 1;
+export const END_POSITION = 1;
 
 /** The cursor stops at `lastIndex`, the latest bucket that has started. */
 export const getCursorIndex = (position, bucketCount, lastIndex) => {
@@ -40,7 +40,7 @@ export const ChartCursorProvider = ({
     [fromDate, toDate, formatters],
   );
   const { bucketCount } = timeAxis;
-  const lastIndex = fromDate === todayDate ? currentHour.hour : bucketCount - 1;
+  const lastIndex = fromDate === todayDate ? currentHour : bucketCount - 1;
 
   const cursor = useMemo(
     () => ({
@@ -50,6 +50,10 @@ export const ChartCursorProvider = ({
       setPlotWidth,
       sharedPosition,
       setPosition,
+      moveCursor: nextPosition => {
+        sharedPosition.set(nextPosition);
+        setPosition(nextPosition);
+      },
     }),
     [timeAxis, lastIndex, plotWidth, sharedPosition],
   );

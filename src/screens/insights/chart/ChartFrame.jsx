@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
-import { getMetricTitle } from '../getMetricTitle';
+import { getMetricTitle } from '../metricTitles';
 
 /**
  * The card and heading of a chart in any state. The title keeps to one line, so

@@ -8,15 +8,13 @@ const ACTIONS = Object.keys(STEPS_BY_ACTION).map(name => ({ name }));
 /** Presents the chart in `children` to screen readers, which step the cursor. */
 const CursorSlider = ({ model, children }) => {
   const { t } = useTranslation();
-  const { timeAxis, lastIndex, sharedPosition, setPosition } = useChartCursor();
+  const { timeAxis, lastIndex, moveCursor } = useChartCursor();
   const index = useCursorIndex();
   const value = model.series[index];
 
   const handleAction = ({ nativeEvent }) => {
     const nextIndex = index + STEPS_BY_ACTION[nativeEvent.actionName];
-    const position = (nextIndex + 0.5) / timeAxis.bucketCount;
-    sharedPosition.set(position);
-    setPosition(position);
+    moveCursor((nextIndex + 0.5) / timeAxis.bucketCount);
   };
 
   return (

@@ -6,6 +6,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../domain/durations';
 export const PLOT_HEIGHT = 64;
 
 const TICK_COUNT = 4;
+const CONSTANT_DOMAIN_RATIO = 0.9;
 const BAR_WIDTH_RATIO = 0.64;
 const MAX_BAR_RADIUS = 6;
 // A zero keeps this height, which distinguishes it from a gap.
@@ -20,6 +21,12 @@ const getAxisStep = (displayUnit, maximum) => {
   return 10 ** -displayUnit.fractionDigits;
 };
 
+/** A constant series extends its axis downwards, so that 100% stays the maximum. */
+const getConstantDomain = value =>
+  value > 0
+    ? [Math.floor(value * CONSTANT_DOMAIN_RATIO), value]
+    : [value, value + 1];
+
 /** Returns round `[minimum, maximum]` ticks. The axis of bars includes zero. */
 export const getValueDomain = ({ series, chartType, displayUnit }) => {
   const [minimum, maximum] = extent(
@@ -27,10 +34,14 @@ export const getValueDomain = ({ series, chartType, displayUnit }) => {
   );
   const step = getAxisStep(displayUnit, maximum);
   const firstStep = Math.floor(minimum / step);
-  const lastStep = Math.max(Math.ceil(maximum / step), firstStep + 1);
+  const lastStep = Math.ceil(maximum / step);
 
   return scaleLinear()
-    .domain([firstStep, lastStep])
+    .domain(
+      firstStep < lastStep
+        ? [firstStep, lastStep]
+        : getConstantDomain(firstStep),
+    )
     .nice(TICK_COUNT)
     .domain()
     .map(stepCount => stepCount * step);

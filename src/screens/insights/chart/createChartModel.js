@@ -5,7 +5,7 @@ import {
   getDisplayUnit,
 } from '../../../domain/metrics/metricUnits';
 import i18n from '../../../localization/i18n';
-import { getMetricTitle } from '../getMetricTitle';
+import { getMetricTitle } from '../metricTitles';
 import { getValueDomain } from './chartGeometry';
 import { createValueFormatters } from './createValueFormatters';
 

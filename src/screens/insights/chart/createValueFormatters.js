@@ -34,7 +34,8 @@ export const createValueFormatters = (metric, displayUnit, formatNumber) => {
   };
 
   const formatTick = value => {
-    if (TICK_UNIT_NAMES.includes(displayUnit.name)) {
+    const isZeroDuration = displayUnit.name === 'duration' && value === 0;
+    if (TICK_UNIT_NAMES.includes(displayUnit.name) && !isZeroDuration) {
       return formatValue(value);
     }
     const magnitude = TICK_MAGNITUDES.find(

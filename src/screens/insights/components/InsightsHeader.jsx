@@ -1,0 +1,38 @@
+import { faCodeCompare } from '@fortawesome/free-solid-svg-icons/faCodeCompare';
+import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../../components/IconButton';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useFormatters } from '../../../context/DeviceContext';
+import { isHourlyRange } from '../../../domain/metrics/chartRanges';
+
+const InsightsHeader = ({ range }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatDay } = useFormatters();
+
+  const caption = isHourlyRange(range)
+    ? formatDay(range.toDate, 'full')
+    : t('insights.interval', {
+        start: formatDate(range.fromDate, 'short'),
+        end: formatDay(range.toDate, 'short'),
+      });
+
+  return (
+    <ScreenHeader caption={caption} title={t('tabs.insights')}>
+      <IconButton
+        icon={faCodeCompare}
+        label={t('insights.compare')}
+        onPress={() => navigation.navigate('Compare')}
+      />
+      <IconButton
+        icon={faSliders}
+        label={t('insights.editCharts')}
+        onPress={() => navigation.navigate('EditCharts')}
+      />
+    </ScreenHeader>
+  );
+};
+
+export default InsightsHeader;

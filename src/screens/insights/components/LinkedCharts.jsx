@@ -1,0 +1,57 @@
+import QueryContent from '../../../components/QueryContent';
+import Screen from '../../../components/Screen';
+import { MINUTE_MS } from '../../../domain/durations';
+import { useGetDatabaseSeriesQuery } from '../../../store/insightsApi';
+import { ChartCursorProvider } from '../chart/ChartCursorContext';
+import { useChartQuery } from '../hooks/useChartQuery';
+import { useChartRange } from '../hooks/useChartRange';
+import ChartList from './ChartList';
+import InsightsHeader from './InsightsHeader';
+import RangeControls from './RangeControls';
+
+const SKELETON_HEIGHTS = [166, 166, 166];
+
+// Open timers count up to now, as they do in History.
+const LATEST_RANGE_OPTIONS = {
+  pollingInterval: MINUTE_MS,
+  refetchOnMountOrArgChange: true,
+};
+
+/** The Insights screen of a Pro user. */
+const LinkedCharts = () => {
+  const chartRange = useChartRange();
+  const { range, isLatest } = chartRange;
+  const query = useChartQuery(
+    useGetDatabaseSeriesQuery,
+    range,
+    isLatest && LATEST_RANGE_OPTIONS,
+  );
+  const showsList = query.data !== undefined && !query.isError;
+
+  return (
+    <ChartCursorProvider range={range}>
+      <Screen
+        hasTabBar
+        isScrollable={!showsList}
+        header={
+          <>
+            <InsightsHeader range={range} />
+            <RangeControls {...chartRange} />
+          </>
+        }
+      >
+        <QueryContent queries={[query]} skeletonHeights={SKELETON_HEIGHTS}>
+          {({ catalog }) => (
+            <ChartList
+              catalog={catalog}
+              range={range}
+              seriesById={query.rangeData?.seriesById}
+            />
+          )}
+        </QueryContent>
+      </Screen>
+    </ChartCursorProvider>
+  );
+};
+
+export default LinkedCharts;

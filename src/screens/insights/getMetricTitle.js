@@ -1,6 +1,0 @@
-import i18n from '../../localization/i18n';
-
-export const getMetricTitle = metric =>
-  metric.source === 'custom'
-    ? metric.name
-    : i18n.t(`insights.metrics.${metric.id}`);
