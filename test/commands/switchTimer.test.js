@@ -1,0 +1,96 @@
+import {
+  startTimer,
+  switchTimer,
+  undoStop,
+} from '../../src/commands/timerCommands';
+import { buildEntry, buildInterval, parseTime } from '../support/builders';
+import { buildRecords } from '../support/buildRecords';
+import { createTestContext } from '../support/createTestContext';
+
+const RUNNING_ENTRY = buildEntry({ end: null });
+const PAUSED_MEETING = buildEntry({
+  activityId: 'meeting',
+  start: '09:10',
+  end: null,
+  state: 'paused',
+  pauses: [buildInterval('09:20', null)],
+});
+
+/** Switches from the first of `entries` to Meeting at 10:00. */
+const switchToMeeting = async entries => {
+  const app = await createTestContext({
+    now: '10:00',
+    records: buildRecords({ entries }),
+  });
+  const timerStop = await app.runCommand(switchTimer, {
+    entryId: entries[0].id,
+    activityId: 'meeting',
+  });
+  return { app, timerStop };
+};
+
+describe('switchTimer', () => {
+  it('stops one timer and starts the other at the same instant', async () => {
+    const { app } = await switchToMeeting([RUNNING_ENTRY]);
+
+    expect(await app.listEntries()).toMatchObject([
+      { activityId: 'deep-work', ...buildInterval('09:00', '10:00') },
+      { activityId: 'meeting', ...buildInterval('10:00', null) },
+    ]);
+  });
+
+  it('resumes the paused timer of the other activity', async () => {
+    const { app } = await switchToMeeting([RUNNING_ENTRY, PAUSED_MEETING]);
+
+    expect(await app.listEntries()).toMatchObject([
+      { state: 'stopped' },
+      { state: 'running', pauses: [buildInterval('09:20', '10:00')] },
+    ]);
+  });
+
+  it('starts the other timer when the first has auto-stopped', async () => {
+    const { app } = await switchToMeeting([
+      { ...RUNNING_ENTRY, autoStopMinutes: 30 },
+    ]);
+
+    expect(await app.listEntries()).toMatchObject([
+      { state: 'autoStopped', endAt: parseTime('09:30') },
+      { state: 'running', startAt: parseTime('10:00') },
+    ]);
+  });
+});
+
+describe('undoStop', () => {
+  it('leaves only the first timer, running', async () => {
+    const { app, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
+
+    await app.runCommand(undoStop, timerStop);
+
+    expect(await app.listEntries()).toMatchObject([
+      { activityId: 'deep-work', state: 'running', endAt: null },
+    ]);
+  });
+
+  it('restores the pause of a timer that the switch resumed', async () => {
+    const { app, timerStop } = await switchToMeeting([
+      RUNNING_ENTRY,
+      PAUSED_MEETING,
+    ]);
+
+    await app.runCommand(undoStop, timerStop);
+
+    expect(await app.listEntries()).toMatchObject([
+      { state: 'running' },
+      { state: 'paused', pauses: [buildInterval('09:20', null)] },
+    ]);
+  });
+
+  it('rejects when the first activity has been started again', async () => {
+    const { app, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
+    await app.runCommand(startTimer, { activityId: 'deep-work' });
+
+    await expect(app.runCommand(undoStop, timerStop)).rejects.toMatchObject({
+      code: 'TIMER_ALREADY_OPEN',
+    });
+  });
+});

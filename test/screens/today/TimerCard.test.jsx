@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import App from '../../../App';
+import { SECOND_MS } from '../../../src/domain/durations';
+import { buildEntry, buildQuickAction } from '../../support/builders';
+import { buildRecords } from '../../support/buildRecords';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  runStep,
+} from '../../support/renderApp';
+
+/** Renders Today at 09:45:12, with Deep work running since 09:00. */
+const renderTimer = (properties, records) =>
+  renderApp({
+    now: '09:45:12',
+    records: buildRecords({
+      entries: [buildEntry({ end: null, ...properties })],
+      ...records,
+    }),
+  });
+
+// A component that re-renders gives each of its elements a new props object.
+const listElementProps = () =>
+  screen.root.findAll(() => true).map(element => element.props);
+
+describe('TimerCard', () => {
+  it('re-renders only its digits on a tick', async () => {
+    const app = await renderTimer();
+    const handleRender = jest.fn();
+    await runStep(() =>
+      screen.rerender(
+        <Profiler id="App" onRender={handleRender}>
+          <App runtime={app.runtime} />
+        </Profiler>,
+      ),
+    );
+    await app.advanceTime(SECOND_MS);
+    const previousProps = new Set(listElementProps());
+    handleRender.mockClear();
+
+    await app.advanceTime(SECOND_MS);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('45:14');
+    expect(handleRender).toHaveBeenCalledTimes(1);
+    expect(listElementProps().every(props => previousProps.has(props))).toBe(
+      true,
+    );
+  });
+
+  it('shows the auto-stop deadline', async () => {
+    await renderTimer({ autoStopMinutes: 90 });
+
+    expect(screen.getByText('stops at 10:30')).toBeOnTheScreen();
+  });
+
+  it('excludes paused time from its digits', async () => {
+    const app = await renderTimer();
+    await pressButton('Pause Deep work');
+    app.setTime('11:00');
+
+    await pressButton('Resume Deep work');
+    await app.advanceTime(SECOND_MS);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('45:13');
+  });
+
+  it('shows zero after the clock moves back to the previous day', async () => {
+    const app = await renderTimer();
+
+    app.setTime('2027-01-13T09:00');
+    await app.enterForeground();
+
+    expect(screen.getByRole('timer')).toHaveTextContent('00:00');
+  });
+
+  it('keeps running after a double tap on the start button', async () => {
+    const app = await renderApp({ records: buildRecords() });
+
+    await pressButton('Start Deep work');
+    await app.advanceTime(100);
+    await pressButton('Stop timer for Deep work');
+
+    expect(await app.listEntries()).toMatchObject([{ state: 'running' }]);
+  });
+
+  it('opens the entry sheet on Stop', async () => {
+    await renderTimer();
+
+    await pressButton('Stop Deep work');
+
+    expect(screen.getByText('Logged 45m')).toBeOnTheScreen();
+  });
+
+  it('restores the first timer on Undo after a switch', async () => {
+    const app = await renderTimer();
+    await pressButton('Switch from Deep work');
+    await pressControl('radio', 'Meeting');
+
+    await pressButton('Undo');
+
+    expect(await app.listEntries()).toMatchObject([
+      { activityId: 'deep-work', state: 'running' },
+    ]);
+  });
+
+  it('reports a quick action for an activity that is running', async () => {
+    const quickActions = [
+      buildQuickAction({ activityId: 'deep-work', label: 'Thesis' }),
+    ];
+    await renderTimer({}, { quickActions });
+
+    await pressButton('Thesis');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Deep work already has a timer',
+    );
+  });
+});
