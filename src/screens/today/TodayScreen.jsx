@@ -2,6 +2,7 @@ import { useState } from 'react';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import { useDevice } from '../../context/DeviceContext';
+import { isActive } from '../../domain/catalog';
 import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { useGetTodayQuery } from '../../store/entryApi';
 import LogFeedback from './components/LogFeedback';
@@ -16,14 +17,15 @@ const TodayScreen = () => {
   const query = useFocusedQuery(useGetTodayQuery, todayDate);
   const [logResult, setLogResult] = useState(null);
   const actions = useLoggingActions(setLogResult);
+  const catalog = query.data?.catalog;
+  const hasGroups = catalog?.groups.some(isActive);
 
   // Tracking an event can create an activity that the query has yet to return.
   const hasFeedback =
-    logResult !== null &&
-    logResult.entry.activityId in query.data.catalog.activitiesById;
+    logResult !== null && logResult.entry.activityId in catalog.activitiesById;
 
   return (
-    <Screen hasTabBar header={<TodayHeader />}>
+    <Screen hasTabBar header={<TodayHeader hasButtons={hasGroups} />}>
       <QueryContent queries={[query]} skeletonHeights={SKELETON_HEIGHTS}>
         {today => <TodayContent today={today} actions={actions} />}
       </QueryContent>
@@ -31,7 +33,7 @@ const TodayScreen = () => {
         <LogFeedback
           key={logResult.entry.id}
           logResult={logResult}
-          catalog={query.data.catalog}
+          catalog={catalog}
           actions={actions}
         />
       )}

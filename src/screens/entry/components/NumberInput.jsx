@@ -1,19 +1,12 @@
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
+import StepButton from '../../../components/StepButton';
 import TextField from '../../../components/TextField';
-import Touchable from '../../../components/Touchable';
+import { SIGNED_KEYBOARD_TYPE } from '../../../constants/keyboardTypes';
 import { useDevice } from '../../../context/DeviceContext';
 import { stepNumberInput } from '../../../domain/fieldInputs';
-
-// The decimal pad has no minus sign.
-const SIGNED_KEYBOARD_TYPE = Platform.select({
-  ios: 'numbers-and-punctuation',
-  default: 'numeric',
-});
 
 const STEP_BUTTONS = [
   { direction: -1, icon: faMinus, labelKey: 'entry.decrease' },
@@ -37,16 +30,14 @@ const NumberInput = ({ field, input, error, onChange }) => {
   );
 
   const stepButtons = STEP_BUTTONS.map(({ direction, icon, labelKey }) => (
-    <Touchable
+    <StepButton
       key={direction}
       label={t(labelKey, { label: field.label })}
-      className="h-[50px] w-12 items-center justify-center rounded-2xl bg-surfaceVariant"
+      icon={icon}
       onPress={() =>
         onChange(stepNumberInput({ field, input, direction, locale }))
       }
-    >
-      <Icon icon={icon} size={14} />
-    </Touchable>
+    />
   ));
 
   return (

@@ -8,7 +8,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
-import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 
 /** `openEntryId` is undefined unless the activity has a running or paused timer. */
 const ActivityChip = ({

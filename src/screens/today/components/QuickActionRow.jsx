@@ -6,7 +6,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { isActive } from '../../../domain/catalog';
-import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 
 const QuickActionButton = ({ label, color, onPress }) => {
   const handlePress = useDoubleTapGuard(onPress);

@@ -11,7 +11,7 @@ import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
-import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 
 // In a narrower window, the digits and a titled Stop button do not fit one row.
 const MIN_WIDTH_FOR_STOP_TITLE = 375;

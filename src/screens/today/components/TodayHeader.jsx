@@ -7,7 +7,7 @@ import IconButton from '../../../components/IconButton';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useDevice, useFormatters } from '../../../context/DeviceContext';
 
-const TodayHeader = () => {
+const TodayHeader = ({ hasButtons }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { todayDate } = useDevice();
@@ -18,16 +18,20 @@ const TodayHeader = () => {
       caption={formatDate(todayDate, 'full')}
       title={t('tabs.today')}
     >
-      <IconButton
-        icon={faMagnifyingGlass}
-        label={t('common.search')}
-        onPress={() => navigation.navigate('Search')}
-      />
-      <IconButton
-        icon={faPlus}
-        label={t('today.newGroup')}
-        onPress={() => navigation.navigate('GroupEditor', {})}
-      />
+      {hasButtons && (
+        <>
+          <IconButton
+            icon={faMagnifyingGlass}
+            label={t('common.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <IconButton
+            icon={faPlus}
+            label={t('today.newGroup')}
+            onPress={() => navigation.navigate('GroupEditor', {})}
+          />
+        </>
+      )}
     </ScreenHeader>
   );
 };

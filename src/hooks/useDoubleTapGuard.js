@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useServices } from '../../../context/ServicesContext';
+import { useServices } from '../context/ServicesContext';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
@@ -8,12 +8,12 @@ export const useDoubleTapGuard = onPress => {
   const { clock } = useServices();
   const acceptedAtRef = useRef(-Infinity);
 
-  return () => {
+  return (...args) => {
     const now = clock.getCurrentTime();
     // The difference is negative after the system clock moves back.
     if (Math.abs(now - acceptedAtRef.current) >= DOUBLE_TAP_INTERVAL_MS) {
       acceptedAtRef.current = now;
-      onPress();
+      onPress(...args);
     }
   };
 };
