@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@fortawesome/react-native',
   '@gorhom',
   '@noble',
+  '@notifee',
   '@reduxjs',
   '@scure',
   '@shopify',
