@@ -3,8 +3,7 @@ import {
   deleteTemporaryImages,
   savePickedImage,
 } from '../photos/savePickedImage';
-import { runFileTask } from './runFileTask';
-import { runInBackground } from './runInBackground';
+import { runCleanupTask, runFileTask } from './runFileTask';
 
 /**
  * Stores up to `maxCount` photos from `source`, 'camera' or 'library'. Resolves
@@ -12,10 +11,10 @@ import { runInBackground } from './runInBackground';
  */
 export const addPhotos =
   ({ source, maxCount }) =>
-  async dispatch => {
+  async (_dispatch, _getState, services) => {
     const photoIds = [];
 
-    const pickAndSaveImages = async services => {
+    const pickAndSaveImages = async () => {
       const paths = await services.imagePicker.pickImages({ source, maxCount });
       // Pickers before Android 13 ignore the selection limit.
       if (paths.length > maxCount) {
@@ -31,14 +30,11 @@ export const addPhotos =
     };
 
     try {
-      await dispatch(runFileTask(pickAndSaveImages));
+      await runFileTask(services, pickAndSaveImages);
       return { photoIds, error: null };
     } catch (error) {
       return { photoIds, error };
     } finally {
-      await runInBackground(
-        'deleteTemporaryImages',
-        dispatch(runFileTask(deleteTemporaryImages)),
-      );
+      await runCleanupTask(services, deleteTemporaryImages);
     }
   };

@@ -1,4 +1,5 @@
 import { deleteExportFiles } from '../backup/exportFiles';
+import { deleteAbandonedBackupCopy } from '../backup/pickBackupFile';
 import { deleteOwnerlessPhotos } from '../database/photoRepository';
 import { deleteUnreferencedPhotoFiles } from '../photos/photoFiles';
 import { deleteTemporaryImages } from '../photos/savePickedImage';
@@ -9,12 +10,12 @@ import { runFileTask } from './runFileTask';
  * launch, before any form can hold a photo. The first screen's queries enter the
  * transaction queue while this waits for the file system.
  */
-export const deleteUnusedFiles = () =>
-  runFileTask(async services => {
+export const deleteUnusedFiles = () => (_dispatch, _getState, services) =>
+  runFileTask(services, async () => {
     await Promise.all([
       deleteTemporaryImages(services),
       deleteExportFiles(services),
-      services.documentPicker.deleteTemporaryFiles(),
+      deleteAbandonedBackupCopy(services),
     ]);
     await services.database.runTransaction(deleteOwnerlessPhotos);
     await deleteUnreferencedPhotoFiles(services);

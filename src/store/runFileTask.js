@@ -1,6 +1,7 @@
 import { AppError } from '../domain/AppError';
 import { MEBIBYTE } from '../utils/bytes';
 import { createSerialQueue } from '../utils/createSerialQueue';
+import { runInBackground } from './runInBackground';
 
 const DISK_FULL_MESSAGE = /ENOSPC|no space left|disk (is )?full/i;
 const MIN_FREE_BYTE_COUNT = 4 * MEBIBYTE;
@@ -21,11 +22,10 @@ const classifyFileError = async (fileSystem, error) => {
 };
 
 /**
- * A thunk that calls the async `runTask(services, dispatch)`. Tasks are serial,
- * so that the deletion of unused files never sees a half-finished pick, export or
- * import.
+ * Calls the async `runTask(services)`. Tasks are serial, so that the deletion of
+ * unused files never sees a half-finished pick, export or import.
  */
-export const runFileTask = runTask => (dispatch, _getState, services) => {
+export const runFileTask = (services, runTask) => {
   const { fileSystem } = services;
   if (!queuesByFileSystem.has(fileSystem)) {
     queuesByFileSystem.set(fileSystem, createSerialQueue());
@@ -34,9 +34,13 @@ export const runFileTask = runTask => (dispatch, _getState, services) => {
 
   return enqueueTask(async () => {
     try {
-      return await runTask(services, dispatch);
+      return await runTask(services);
     } catch (error) {
       throw await classifyFileError(fileSystem, error);
     }
   });
 };
+
+/** Runs a task that deletes files. It never rejects: the next launch retries. */
+export const runCleanupTask = (services, deleteFiles) =>
+  runInBackground(deleteFiles.name, runFileTask(services, deleteFiles));

@@ -1,0 +1,39 @@
+import { removeJpegMetadata } from '../photos/removeJpegMetadata';
+import { computeCrc32 } from '../utils/computeCrc32';
+import { assertIntact, createDamageError } from './backupAssertions';
+import { getPageName, getPhotoName } from './format/archiveLayout';
+
+export const readJsonMember = async (crypto, archive, name) => {
+  const { bytes } = await archive.readMember(name);
+  try {
+    return JSON.parse(crypto.decodeUtf8(bytes));
+  } catch {
+    // The parser's message is omitted, because it quotes the user's records.
+    throw createDamageError(`${name} is not valid JSON`);
+  }
+};
+
+/** Calls the async `visitPage(records, memberName)` for each page, in order. */
+export const forEachRecordPage = async (
+  { crypto, archive, collectionName },
+  visitPage,
+) => {
+  for (let pageNumber = 1; ; pageNumber += 1) {
+    const name = getPageName(collectionName, pageNumber);
+    if (!archive.hasMember(name)) {
+      return;
+    }
+    await visitPage(await readJsonMember(crypto, archive, name), name);
+  }
+};
+
+/** Metadata is removed again, because an archive can be edited outside the app. */
+export const readPhotoMember = async (archive, photoId) => {
+  const { bytes, crc32 } = await archive.readMember(getPhotoName(photoId));
+  const jpeg = removeJpegMetadata(bytes);
+  assertIntact(jpeg !== null, `Photo ${photoId} is not a complete JPEG`);
+  return {
+    jpeg,
+    crc32: jpeg.length === bytes.length ? crc32 : computeCrc32(jpeg),
+  };
+};

@@ -1,0 +1,97 @@
+import { GROUP_ICONS } from '../constants/groupIcons';
+import { countRows, deleteAllRecords } from '../database/backupRepository';
+import { upsertEntries } from '../database/entryRepository';
+import { updateDatasetId } from '../database/installationRepository';
+import { upsertPhotos } from '../database/photoRepository';
+import { upsertRecords } from '../database/records';
+import { upsertReflections } from '../database/reflectionRepository';
+import { writePhotoFile } from '../photos/photoFiles';
+import {
+  assertFreeSpace,
+  assertIntact,
+  createDamageError,
+} from './backupAssertions';
+import { COLLECTION_TABLES } from './collectionTables';
+import { forEachRecordPage, readPhotoMember } from './readMembers';
+import { trackReads } from './trackProgress';
+
+const FALLBACK_ICON = 'star';
+const CONSTRAINT_MESSAGE = /constraint failed/i;
+
+// A later release can add icons without a new format version.
+const replaceUnknownIcon = group =>
+  Object.hasOwn(GROUP_ICONS, group.icon)
+    ? group
+    : { ...group, icon: FALLBACK_ICON };
+
+const insertPage = ({ transaction, deviceId }, collectionName, records) => {
+  const table = COLLECTION_TABLES[collectionName];
+  switch (collectionName) {
+    case 'groups':
+      return upsertRecords(transaction, table, records.map(replaceUnknownIcon));
+    case 'entries':
+      return upsertEntries(
+        transaction,
+        records.map(entry => Object.assign(entry, { deviceId })),
+      );
+    case 'reflections':
+      return upsertReflections(transaction, records);
+    default:
+      return upsertRecords(transaction, table, records);
+  }
+};
+
+const insertCollections = async (
+  { crypto, deviceId },
+  { transaction, archive, recordCounts },
+) => {
+  for (const [collectionName, table] of Object.entries(COLLECTION_TABLES)) {
+    await forEachRecordPage({ crypto, archive, collectionName }, records =>
+      insertPage({ transaction, deviceId }, collectionName, records),
+    );
+    assertIntact(
+      (await countRows(transaction, table)) === recordCounts[collectionName],
+      `${collectionName} has a duplicate id`,
+    );
+  }
+};
+
+/** Resolves to the rows of `photos`, whose files have new names. */
+const writePhotoFiles = async (services, archive, photos) => {
+  const rows = [];
+  for (const photo of photos) {
+    const { jpeg, crc32 } = await readPhotoMember(archive, photo.id);
+    const fileName = await writePhotoFile(services, jpeg);
+    rows.push({ ...photo, fileName, byteCount: jpeg.length, crc32 });
+  }
+  return rows;
+};
+
+/**
+ * Replaces every record with those of a VerifiedBackup. No existing file changes
+ * and one transaction replaces the rows, so an interruption at any point leaves
+ * either all old or all new records, and at worst some unreferenced files.
+ */
+export const restoreRecords = async (services, backup, reportProgress) => {
+  const { crypto, database, fileSystem } = services;
+  await assertFreeSpace(fileSystem, backup.archive.byteCount);
+  const archive = trackReads(backup.archive, {
+    reportProgress,
+    stage: 'restoring',
+  });
+  const photoRows = await writePhotoFiles(services, archive, backup.photos);
+
+  try {
+    await database.runTransaction(async transaction => {
+      const { recordCounts } = backup.manifest;
+      await deleteAllRecords(transaction);
+      await insertCollections(services, { transaction, archive, recordCounts });
+      await upsertPhotos(transaction, photoRows);
+      await updateDatasetId(transaction, crypto.randomUUID());
+    });
+  } catch (error) {
+    throw CONSTRAINT_MESSAGE.test(error.message)
+      ? createDamageError(error.message)
+      : error;
+  }
+};
