@@ -179,6 +179,15 @@ describe('auto-stops in a watch merge', () => {
     },
   );
 
+  it('counts once the overlap with a restart on a watch whose clock is behind', async () => {
+    const { receiveRecords, readLoggedMinutes } =
+      await createContextWithTimer(LIMITED_TIMER);
+
+    await receiveRecords(buildWatchRecord({ start: '09:25', end: '09:40' }));
+
+    expect(await readLoggedMinutes()).toBe(40);
+  });
+
   it('keeps an auto-stop when the watch stops the timer after the deadline', async () => {
     const { receiveRecords, readLoggedMinutes } =
       await createContextWithTimer(LIMITED_TIMER);

@@ -133,11 +133,7 @@ describe('publishWatchSnapshot', () => {
           updateDatasetId(transaction, 'imported'),
         ),
     ],
-    [
-      'an erase',
-      ({ runStep, runtime, services }) =>
-        runStep(() => runtime.reopenStore(services.storage.eraseStorage)),
-    ],
+    ['an erase', ({ runStep, runtime }) => runStep(runtime.eraseEverything)],
   ])('resets the watch after %s', async (_name, replaceData) => {
     const testContext = await createWatchTestContext();
     const { connectionState, services } = testContext;
