@@ -34,6 +34,7 @@ const TodayScreen = () => {
           key={logResult.entry.id}
           logResult={logResult}
           catalog={catalog}
+          openEntries={query.data.openEntries}
           actions={actions}
         />
       )}

@@ -14,7 +14,11 @@ import {
   typeText,
 } from '../../support/renderApp';
 
-const openSheet = async ({ buttonName = 'Log Coffee', now, ...records } = {}) => {
+const openSheet = async ({
+  buttonName = 'Log Coffee',
+  now,
+  ...records
+} = {}) => {
   const app = await renderApp({ now, records: buildRecords(records) });
   await pressButton(buttonName);
   return app;
@@ -32,7 +36,11 @@ const expectSaveBlocked = message => {
 
 describe('EntrySheet', () => {
   it('saves values and the note', async () => {
-    const beansField = buildField({ id: 'beans', kind: 'text', label: 'Beans' });
+    const beansField = buildField({
+      id: 'beans',
+      kind: 'text',
+      label: 'Beans',
+    });
     const app = await openSheet({
       fields: [buildField(), WHERE_FIELD, beansField],
     });
@@ -143,6 +151,14 @@ describe('Start a timer instead', () => {
     });
   });
 
+  it('is not offered while the activity has a timer', async () => {
+    const entries = [buildEntry({ end: null })];
+
+    await openSheet({ buttonName: 'Log Deep work', entries });
+
+    expect(screen.queryByText('Start a timer instead')).toBeNull();
+  });
+
   it('is not offered for a moment activity', async () => {
     await openSheet();
 
@@ -173,14 +189,17 @@ describe('time adjustment', () => {
   it.each([
     { now: '22:00:37', time: '08:00', expected: '2027-01-14T08:00' },
     { now: '00:10', time: '23:50', expected: '2027-01-13T23:50' },
-  ])('reads $time picked at $now as $expected', async ({ now, time, expected }) => {
-    const app = await openSheet({ now });
+  ])(
+    'reads $time picked at $now as $expected',
+    async ({ now, time, expected }) => {
+      const app = await openSheet({ now });
 
-    await pressControl('radio', 'Another time');
-    await pickDateOrTime(time);
+      await pressControl('radio', 'Another time');
+      await pickDateOrTime(time);
 
-    expect((await saveEntry(app)).startAt).toBe(parseTime(expected));
-  });
+      expect((await saveEntry(app)).startAt).toBe(parseTime(expected));
+    },
+  );
 
   it('blocks Save for a time in the future', async () => {
     await openSheet();

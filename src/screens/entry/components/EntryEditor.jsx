@@ -57,6 +57,7 @@ const EntryEditor = ({ entry, catalog }) => {
       <SaveButton
         control={form.control}
         size="small"
+        disabled={!form.formState.isDirty}
         onPress={form.handleSubmit(handleSave)}
       />
     </DetailHeader>

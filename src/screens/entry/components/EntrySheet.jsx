@@ -15,8 +15,11 @@ import EntrySheetHeader from './EntrySheetHeader';
 import EntrySheetTimeInputs from './EntrySheetTimeInputs';
 import SaveButton from './SaveButton';
 
-/** Asks for the details of `entry`, which is already committed. */
-const EntrySheet = ({ entry, catalog, onUndo, onClose }) => {
+/**
+ * Asks for the details of `entry`, which is already committed. `hasOpenTimer`
+ * refers to its activity.
+ */
+const EntrySheet = ({ entry, catalog, hasOpenTimer, onUndo, onClose }) => {
   const { t } = useTranslation();
   const runUpdateEntry = useCommand(updateEntry);
   const runConvertMomentToTimer = useCommand(convertMomentToTimer);
@@ -24,7 +27,9 @@ const EntrySheet = ({ entry, catalog, onUndo, onClose }) => {
   const { control, formState, handleSubmit } = useEntryForm({ entry, catalog });
   const { activity, group } = getActivityWithGroup(catalog, entry.activityId);
   const canStartTimer =
-    activity.mode === 'timed' && getLogStatus(displayedEntry) === 'logged';
+    activity.mode === 'timed' &&
+    getLogStatus(displayedEntry) === 'logged' &&
+    !hasOpenTimer;
 
   const closeOnSuccess = ({ isSuccess }) => {
     if (isSuccess) {

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 
 /** Subscribes to validity itself, so that validation does not re-render the form. */
-const SaveButton = ({ control, ...buttonProps }) => {
+const SaveButton = ({ control, disabled = false, ...buttonProps }) => {
   const { t } = useTranslation();
   const { isValid, isSubmitting } = useFormState({ control });
 
   return (
     <Button
       title={t('common.save')}
-      disabled={!isValid}
+      disabled={disabled || !isValid}
       isBusy={isSubmitting}
       {...buttonProps}
     />

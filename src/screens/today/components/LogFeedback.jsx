@@ -6,7 +6,7 @@ import EntrySheet from '../../entry/components/EntrySheet';
 import LogToast from './LogToast';
 
 /** Confirms a LogResult with the entry sheet or with a toast. */
-const LogFeedback = ({ logResult, catalog, actions }) => {
+const LogFeedback = ({ logResult, catalog, openEntries, actions }) => {
   const opensEntrySheet = useSetting('opensEntrySheet');
   const { entry } = logResult;
   const { group } = getActivityWithGroup(catalog, entry.activityId);
@@ -17,6 +17,9 @@ const LogFeedback = ({ logResult, catalog, actions }) => {
     <Feedback
       entry={entry}
       catalog={catalog}
+      hasOpenTimer={openEntries.some(
+        ({ activityId }) => activityId === entry.activityId,
+      )}
       onUndo={() => actions.undoLogResult(logResult)}
       onClose={actions.dismissLogResult}
     />

@@ -1,0 +1,64 @@
+import { render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import App from '../../../App';
+import { SECOND_MS } from '../../../src/domain/durations';
+import { buildEntry } from '../../support/builders';
+import { buildRecords } from '../../support/buildRecords';
+import {
+  createContextForServices,
+  createTestServices,
+  flushPromises,
+} from '../../support/createTestContext';
+import { pressButton, runStep } from '../../support/renderApp';
+
+const listElements = () => screen.root.findAll(() => true);
+
+/** Renders Today until 09:45:13, with Deep work running since 09:00. */
+const renderProfiledApp = async () => {
+  const services = await createTestServices({
+    now: '09:45:12',
+    records: buildRecords({ entries: [buildEntry({ end: null })] }),
+  });
+  const app = createContextForServices(services, runStep);
+  const handleRender = jest.fn();
+  render(
+    <Profiler id="App" onRender={handleRender}>
+      <App runtime={app.runtime} />
+    </Profiler>,
+  );
+  await runStep(flushPromises);
+  await app.advanceTime(SECOND_MS);
+  handleRender.mockClear();
+
+  // A component that re-renders gives each of its elements a new props object.
+  const initialProps = new Set(listElements().map(element => element.props));
+  const listNewProps = () =>
+    listElements()
+      .map(element => element.props)
+      .filter(props => !initialProps.has(props));
+
+  return { ...app, handleRender, listNewProps };
+};
+
+describe('what Today re-renders', () => {
+  it('is only the digits for a timer tick', async () => {
+    const app = await renderProfiledApp();
+
+    await app.advanceTime(SECOND_MS);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('45:14');
+    expect(app.handleRender).toHaveBeenCalledTimes(1);
+    expect(app.listNewProps().map(Object.keys)).toEqual([]);
+  });
+
+  it('excludes other activities and running timers for a log', async () => {
+    const app = await renderProfiledApp();
+
+    await pressButton('Log Coffee');
+
+    const labels = app.listNewProps().map(props => props['aria-label']);
+    expect(labels).toContain('Log Coffee');
+    expect(labels).not.toContain('Log Meeting');
+    expect(labels).not.toContain('Stop Deep work');
+  });
+});
