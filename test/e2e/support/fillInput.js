@@ -1,0 +1,4 @@
+import { getControl } from './fixtures';
+
+export const fillInput = (page, label, text) =>
+  getControl(page, 'textbox', label).fill(text);

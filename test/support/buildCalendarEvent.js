@@ -1,0 +1,14 @@
+import { buildInterval } from './builders';
+
+export const buildCalendarEvent = ({
+  start = '09:30',
+  end = '10:15',
+  ...properties
+} = {}) => ({
+  id: 'review',
+  calendarId: 'work',
+  title: 'Design review',
+  ...buildInterval(start, end),
+  isAllDay: false,
+  ...properties,
+});
