@@ -11,7 +11,7 @@ const ImportBackupScreen = ({ navigation }) => {
   const dispatchImport = async thunk => {
     const result = await dispatch(thunk);
     // During onboarding, the navigator replaces this screen by itself.
-    if (hasCompletedOnboarding) {
+    if (hasCompletedOnboarding && navigation.isFocused()) {
       navigation.popTo('Tabs', { screen: 'TodayTab' });
     }
     return result;

@@ -32,6 +32,7 @@ const BackupImportFlow = ({ currentCounts, dispatchImport }) => {
   const [lastPassphrase, setLastPassphrase] = useState('');
   const [backup, setBackup] = useState(null);
   const isPassphraseWrong = error?.code === 'BAD_PASSPHRASE';
+  const hasFailed = error !== null && !isPassphraseWrong;
 
   const handlePickFile = () =>
     runTask('picking', async () => {
@@ -68,7 +69,7 @@ const BackupImportFlow = ({ currentCounts, dispatchImport }) => {
     if (progress !== null) {
       return <BackupProgress progress={progress} onCancel={cancelTask} />;
     }
-    if (file === null) {
+    if (file === null || (hasFailed && backup === null)) {
       return <ImportIntro onPickFile={handlePickFile} />;
     }
     if (backup === null) {
@@ -93,7 +94,7 @@ const BackupImportFlow = ({ currentCounts, dispatchImport }) => {
 
   return (
     <Screen header={<DetailHeader title={t('backup.import.screenTitle')} />}>
-      {error && !isPassphraseWrong && (
+      {hasFailed && (
         <BackupError title={t('backup.import.failed')} error={error} />
       )}
       {renderStep()}

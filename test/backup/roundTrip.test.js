@@ -1,0 +1,132 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { deleteEntryRow } from '../../src/database/entryRepository';
+import { replaceReflectionPhotos } from '../../src/database/photoRepository';
+import { upsertReflections } from '../../src/database/reflectionRepository';
+import {
+  createBackupContext,
+  exportBackup,
+  importFile,
+  readPortableData,
+} from '../support/backupActions';
+import { BASIC_CATALOG, buildEntry } from '../support/builders';
+import { createTestContext } from '../support/createTestContext';
+import { BASELINE_JPEG } from '../support/jpegFixtures';
+import { attachPhotos, pickPhotos } from '../support/photoActions';
+import { recordsArbitrary } from './recordArbitraries';
+
+const createSourceContext = async ({ tombstones, ...records }) => {
+  const testContext = await createBackupContext({ records });
+  for (const { id, images } of records.entries) {
+    await attachPhotos(testContext, id, images);
+  }
+  for (const reflection of records.reflections) {
+    const { photoIds } = await pickPhotos(testContext, reflection.images);
+    await testContext.runCommand(async ({ transaction }) => {
+      await upsertReflections(transaction, [{ ...reflection, photoIds }]);
+      await replaceReflectionPhotos(transaction, reflection.id, photoIds);
+    });
+  }
+  for (const { id, deletedAt } of tombstones) {
+    await testContext.runCommand(({ transaction }) =>
+      deleteEntryRow(transaction, id, deletedAt),
+    );
+  }
+  return testContext;
+};
+
+const transferToNewDevice = async source => {
+  const { bytes } = await exportBackup(source);
+  const target = await createBackupContext({
+    records: { ...BASIC_CATALOG, entries: [buildEntry()] },
+  });
+  await importFile(target, bytes);
+  return target;
+};
+
+describe('export followed by import', () => {
+  it('reproduces every record and photo', async () => {
+    const property = fc.asyncProperty(recordsArbitrary, async records => {
+      const source = await createSourceContext(records);
+
+      const target = await transferToNewDevice(source);
+
+      expect(await readPortableData(target)).toEqual(
+        await readPortableData(source),
+      );
+    });
+
+    await fc.assert(property, { seed: 20270114, numRuns: 25 });
+  });
+
+  it('reproduces entries that span several pages', async () => {
+    const entries = Array.from({ length: 1001 }, (_, index) =>
+      buildEntry({ id: `entry-${index}` }),
+    );
+    const source = await createBackupContext({
+      records: { ...BASIC_CATALOG, entries },
+    });
+
+    const target = await transferToNewDevice(source);
+
+    expect(await target.listEntries()).toHaveLength(1001);
+  });
+
+  it('reproduces the portable settings', async () => {
+    const settings = {
+      appearance: 'dark',
+      opensEntrySheet: false,
+      focus: { focusMin: 50, goalLabel: 'Thesis' },
+      chartPrefs: [{ metric: 'moments', visible: true }],
+      weatherConfig: {
+        mode: 'city',
+        cityName: 'Lisbon',
+        lat: 38.72,
+        lon: -9.13,
+      },
+    };
+
+    const target = await transferToNewDevice(
+      await createBackupContext({ settings }),
+    );
+
+    expect(target.getState().settings).toMatchObject(settings);
+  });
+});
+
+describe('format version 1', () => {
+  // The file was written by release 1.0.0 and must never be regenerated.
+  it('stays importable', async () => {
+    const testContext = await createTestContext();
+
+    await importFile(
+      testContext,
+      readFileSync('test/fixtures/version-1.zip.age'),
+    );
+
+    expect(await readPortableData(testContext)).toMatchObject({
+      groups: [{ name: 'Daily' }],
+      activities: [
+        { name: 'Deep work' },
+        { name: 'Coffee' },
+        { name: 'Meeting' },
+      ],
+      fields: [{ label: 'Amount', unit: 'ml', required: true }],
+      quickActions: [{ label: 'Flat white', presetValues: { amount: 160 } }],
+      entries: [
+        { note: 'Café ☕', values: { amount: 240 }, timeZone: 'Europe/Lisbon' },
+        {
+          activityId: 'deep-work',
+          pauses: [{ startAt: 1799918400000, endAt: 1799919000000 }],
+        },
+      ],
+      tombstones: [{ id: 'deleted' }],
+      focusSessions: [{ state: 'completed', plannedSec: 1500 }],
+      reflections: [{ text: 'A calm day.' }],
+      calendarDays: [{ date: '2027-01-14' }],
+      photos: [
+        { entryId: 'coffee-08:00', base64: BASELINE_JPEG.toString('base64') },
+      ],
+    });
+  });
+});

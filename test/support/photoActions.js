@@ -1,0 +1,45 @@
+import { findEntry, upsertEntries } from '../../src/database/entryRepository';
+import { replaceEntryPhotos } from '../../src/database/photoRepository';
+import { addPhotos } from '../../src/store/addPhotos';
+import { CACHE_DIRECTORY } from '../fakes/fakeFileSystem';
+import { PHOTO_DIRECTORY } from '../fakes/fakeStorage';
+
+const listPaths = ({ services }, directory) =>
+  [...services.fileSystem.state.files.keys()].filter(path =>
+    path.startsWith(directory),
+  );
+
+export const listPhotoPaths = testContext =>
+  listPaths(testContext, PHOTO_DIRECTORY);
+
+export const listTemporaryPaths = testContext =>
+  listPaths(testContext, CACHE_DIRECTORY);
+
+/** Resolves to the result of `addPhotos`. The photos have no owner. */
+export const pickPhotos = (testContext, images, maxCount = 10) => {
+  testContext.services.imagePicker.state.images = images;
+  return testContext.dispatchAction(addPhotos({ source: 'library', maxCount }));
+};
+
+export const attachPhotos = async (testContext, entryId, images) => {
+  const { photoIds } = await pickPhotos(testContext, images);
+  await testContext.runCommand(async ({ transaction }) => {
+    const entry = await findEntry(transaction, entryId);
+    await upsertEntries(transaction, [{ ...entry, photoIds }]);
+    await replaceEntryPhotos(transaction, entryId, photoIds);
+  });
+  return photoIds;
+};
+
+/** Makes every call of the file system's `failingMethodName` reject. */
+export const failFileOperation = (
+  { services },
+  failingMethodName,
+  message = 'EIO: input/output error',
+) => {
+  services.fileSystem.state.beforeOperation = methodName => {
+    if (methodName === failingMethodName) {
+      throw new Error(message);
+    }
+  };
+};
