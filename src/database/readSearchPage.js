@@ -115,6 +115,7 @@ export const readSearchPage = async (
   const results = candidates.slice(0, PAGE_SIZE);
 
   return {
+    term,
     catalog,
     readAt: now,
     results,

@@ -3,6 +3,8 @@ import { UTCDate } from '@date-fns/utc/date';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { addDays, getWallDate, parseDate } from './localTime';
 
+export const DAYS_PER_WEEK = 7;
+
 const MAX_PAST_MONTH_COUNT = 24;
 
 /** Clamps to the last day of a shorter month. */

@@ -59,3 +59,11 @@ export const groupSlicesByGroup = (slices, catalog) =>
     slices,
     slice => catalog.activitiesById[slice.record.activityId].groupId,
   );
+
+/** Returns a summary of each activity, by descending time and then count. */
+export const listActivityTotals = slices =>
+  Array.from(groupSlicesByActivity(slices), ([activityId, activitySlices]) => ({
+    activityId,
+    slices: activitySlices,
+    ...summarizeSlices(activitySlices),
+  })).sort((a, b) => b.totalMs - a.totalMs || b.momentCount - a.momentCount);

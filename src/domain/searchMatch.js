@@ -15,7 +15,7 @@ const findMatchRange = (codePoints, term) => {
     normalizeSearchText(codePoints.slice(0, length).join(''));
   const matchIndex = normalizePrefix(codePoints.length).indexOf(term);
   if (matchIndex === -1) {
-    return null;
+    return { startIndex: 0, endIndex: 0 };
   }
 
   const prefixLengths = range(1, codePoints.length + 1);
@@ -33,17 +33,13 @@ const findMatchRange = (codePoints, term) => {
 
 /**
  * Returns a single-line excerpt of `text` around the first match of `term`.
+ * Without one, `match` is empty and the excerpt starts where `text` does.
  *
- * @returns {{ before: string, match: string, after: string } | null}
+ * @returns {{ before: string, match: string, after: string }}
  */
 export const getMatchExcerpt = (text, term) => {
   const codePoints = Array.from(text);
-  const matchRange = findMatchRange(codePoints, term);
-  if (matchRange === null) {
-    return null;
-  }
-
-  const { startIndex, endIndex } = matchRange;
+  const { startIndex, endIndex } = findMatchRange(codePoints, term);
   const getText = (from, to) =>
     collapseWhitespace(codePoints.slice(from, to).join(''));
   const fromIndex = Math.max(0, startIndex - MAX_LEADING_CODE_POINTS);

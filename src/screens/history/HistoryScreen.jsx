@@ -1,11 +1,73 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import IconButton from '../../components/IconButton';
+import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import { useDevice } from '../../context/DeviceContext';
+import {
+  DAYS_PER_WEEK,
+  getMonthRange,
+  getMonthStart,
+} from '../../domain/calendarMonths';
+import { addDays } from '../../domain/localTime';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
+import { useGetEntryRangeQuery } from '../../store/databaseApi';
+import MonthCard from './components/MonthCard';
+import WeekCard from './components/WeekCard';
 
-const HistoryScreen = () => {
+const SKELETON_HEIGHTS = [252, 336];
+
+const HistoryScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const { todayDate } = useDevice();
+  const [selectedMonth, setSelectedMonth] = useState(null);
+  const month = selectedMonth ?? getMonthStart(todayDate);
+  const weekQuery = useFocusedQuery(useGetEntryRangeQuery, {
+    fromDate: addDays(todayDate, 1 - DAYS_PER_WEEK),
+    toDate: todayDate,
+  });
+  const monthQuery = useFocusedQuery(
+    useGetEntryRangeQuery,
+    getMonthRange(month),
+  );
+
+  const handleOpenDay = useCallback(
+    date => navigation.navigate('Day', { date }),
+    [navigation],
+  );
+
   return (
-    <Screen hasTabBar header={<ScreenHeader title={t('tabs.history')} />} />
+    <Screen
+      hasTabBar
+      header={
+        <ScreenHeader caption={t('history.caption')} title={t('tabs.history')}>
+          <IconButton
+            icon={faMagnifyingGlass}
+            label={t('common.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </ScreenHeader>
+      }
+    >
+      <QueryContent
+        queries={[weekQuery, monthQuery]}
+        skeletonHeights={SKELETON_HEIGHTS}
+      >
+        {(weekRange, monthRange) => (
+          <>
+            <WeekCard entryRange={weekRange} onOpenDay={handleOpenDay} />
+            <MonthCard
+              month={month}
+              entryRange={monthRange}
+              onChangeMonth={setSelectedMonth}
+              onOpenDay={handleOpenDay}
+            />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
   );
 };
 

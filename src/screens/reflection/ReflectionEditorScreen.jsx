@@ -1,6 +1,14 @@
-import DetailHeader from '../../components/DetailHeader';
-import Screen from '../../components/Screen';
+import ReflectionForm from './components/ReflectionForm';
+import SavedReflectionForm from './components/SavedReflectionForm';
 
-const ReflectionEditorScreen = () => <Screen header={<DetailHeader />} />;
+const ReflectionEditorScreen = ({ route }) => {
+  const { date, reflectionId } = route.params;
+
+  return reflectionId ? (
+    <SavedReflectionForm reflectionId={reflectionId} />
+  ) : (
+    <ReflectionForm reflection={{ date, text: '', photoIds: [] }} />
+  );
+};
 
 export default ReflectionEditorScreen;

@@ -1,0 +1,7 @@
+import { View } from 'react-native';
+
+const ColorDot = ({ color }) => (
+  <View className="h-2 w-2 rounded-full" style={{ backgroundColor: color }} />
+);
+
+export default ColorDot;

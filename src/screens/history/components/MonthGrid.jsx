@@ -1,0 +1,57 @@
+import { memo, useCallback } from 'react';
+import { Calendar } from 'react-native-calendars';
+import { useDevice } from '../../../context/DeviceContext';
+import { getEarliestBrowsableDate } from '../../../domain/calendarMonths';
+import { summarizeSlices } from '../../../domain/dayTotals';
+import { listRingRanges } from '../../../domain/historySummaries';
+import { useDaySlices } from '../../../hooks/useDaySlices';
+import MonthDay from './MonthDay';
+import WeekdayHeader from './WeekdayHeader';
+
+// The header and the days are our components, so the library draws no colour.
+const CALENDAR_THEME = {
+  calendarBackground: 'transparent',
+  weekVerticalMargin: 2,
+};
+const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
+
+const MonthGrid = ({ entryRange, onOpenDay }) => {
+  const { todayDate, firstDayOfWeek } = useDevice();
+  const { days } = useDaySlices(entryRange);
+  const earliestDate = getEarliestBrowsableDate(todayDate);
+
+  // The library derives a day's date, "today" and its limits from Date's local
+  // getters, which are stale on Hermes after a zone change.
+  const createMarking = ({ date, slices }) => ({
+    date,
+    isToday: date === todayDate,
+    isBrowsable: earliestDate <= date && date <= todayDate,
+    summary: summarizeSlices(slices),
+    ringRanges: listRingRanges(slices, entryRange.catalog),
+  });
+
+  const handleDayPress = useCallback(
+    ({ dateString }) => onOpenDay(dateString),
+    [onOpenDay],
+  );
+
+  return (
+    <Calendar
+      key={entryRange.fromDate}
+      disableMonthChange
+      hideExtraDays
+      current={entryRange.fromDate}
+      firstDay={firstDayOfWeek}
+      markedDates={Object.fromEntries(
+        days.map(day => [day.date, createMarking(day)]),
+      )}
+      customHeader={WeekdayHeader}
+      dayComponent={MonthDay}
+      theme={CALENDAR_THEME}
+      style={CALENDAR_STYLE}
+      onDayPress={handleDayPress}
+    />
+  );
+};
+
+export default memo(MonthGrid);

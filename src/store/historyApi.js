@@ -1,0 +1,54 @@
+import { listFocusSessionsInRange } from '../database/focusSessionRepository';
+import {
+  INITIAL_SEARCH_CURSOR,
+  readSearchPage,
+} from '../database/readSearchPage';
+import {
+  findReflection,
+  listReflectionsInRange,
+} from '../database/reflectionRepository';
+import {
+  createDatabaseEndpoint,
+  databaseApi,
+  defineDatabaseQuery,
+  readEntryRange,
+} from './databaseApi';
+
+const readDayRecords = async (context, date) => {
+  const { transaction, clock } = context;
+  const range = { clock, fromDate: date, toDate: date };
+  const sessions = await listFocusSessionsInRange(transaction, range);
+
+  return {
+    ...(await readEntryRange(context, range)),
+    focusSessions: sessions.filter(session => session.phase === 'focus'),
+    reflections: await listReflectionsInRange(transaction, range),
+  };
+};
+
+export const {
+  useGetDayRecordsQuery,
+  useGetReflectionQuery,
+  useSearchRecordsInfiniteQuery,
+} = databaseApi.injectEndpoints({
+  endpoints: builder => ({
+    getDayRecords: defineDatabaseQuery(builder, readDayRecords),
+    // The editor reads its initial values once, and never from the cache.
+    getReflection: defineDatabaseQuery(
+      builder,
+      ({ transaction }, reflectionId) =>
+        findReflection(transaction, reflectionId),
+      { providesTags: [], keepUnusedDataFor: 0 },
+    ),
+    searchRecords: builder.infiniteQuery({
+      ...createDatabaseEndpoint((context, { queryArg, pageParam }) =>
+        readSearchPage(context, { term: queryArg, cursor: pageParam }),
+      ),
+      keepUnusedDataFor: 0,
+      infiniteQueryOptions: {
+        initialPageParam: INITIAL_SEARCH_CURSOR,
+        getNextPageParam: lastPage => lastPage.nextCursor,
+      },
+    }),
+  }),
+});

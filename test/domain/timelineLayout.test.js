@@ -1,0 +1,256 @@
+import { cross } from 'd3-array';
+import fc from 'fast-check';
+import { getLocalDay } from '../../src/domain/localTime';
+import {
+  createTimelineLayout,
+  getInitialScrollOffset,
+} from '../../src/domain/timelineLayout';
+import { createFakeClock } from '../fakes/fakeClock';
+import {
+  arbitraryHistory,
+  PROPERTY_OPTIONS,
+} from '../support/arbitraryHistory';
+import {
+  buildEntry,
+  buildFocusSession,
+  buildInterval,
+  buildMoment,
+  parseTime,
+  TODAY,
+} from '../support/builders';
+import { sliceEntries } from '../support/sliceEntries';
+
+const createLayout = (
+  entries,
+  {
+    date = TODAY,
+    now = '2030-01-01T00:00',
+    timeZone = 'UTC',
+    focusSessions = [],
+  } = {},
+) =>
+  createTimelineLayout({
+    day: getLocalDay(createFakeClock(), timeZone, date),
+    slices: sliceEntries(entries, { date, now }),
+    focusSlices: sliceEntries(focusSessions, { date, now }),
+    now: parseTime(now),
+    maxLaneCount: 3,
+  });
+
+/** Takes ranges such as '09:00-10:00'. */
+const buildEntries = (...ranges) =>
+  ranges.map(range => {
+    const [start, end] = range.split('-');
+    return buildEntry({ start, end });
+  });
+
+const listHours = ticks => ticks.map(tick => tick.minuteOfDay / 60);
+
+const getHourAt = (layout, top) =>
+  listHours(layout.ticks.filter(tick => tick.top <= top)).at(-1);
+
+describe('blocks', () => {
+  it('gives consecutive one-minute entries the full width', () => {
+    const { blocks } = createLayout(buildEntries('09:00-09:01', '09:01-09:02'));
+
+    expect(blocks).toMatchObject([{ laneCount: 1 }, { laneCount: 1 }]);
+  });
+
+  it('positions overlapping entries side by side', () => {
+    const { blocks } = createLayout(buildEntries('08:00-09:00', '08:15-08:45'));
+
+    expect(blocks).toMatchObject([
+      { laneIndex: 0, laneCount: 2 },
+      { laneIndex: 1, laneCount: 2 },
+    ]);
+  });
+
+  it('widens a block into the free lanes after it', () => {
+    const { blocks } = createLayout(
+      buildEntries('08:00-12:00', '08:10-09:00', '08:20-08:50', '10:00-11:00'),
+    );
+
+    expect(
+      blocks.find(block => block.startAt === parseTime('10:00')),
+    ).toMatchObject({ laneIndex: 1, laneSpan: 2 });
+  });
+
+  it('merges the shortest entries when the lanes run out', () => {
+    const { blocks } = createLayout(
+      buildEntries('08:00-08:40', '08:10-08:45', '08:20-12:00', '08:30-11:00'),
+    );
+
+    expect(blocks.map(block => block.slices.length)).toEqual([1, 1, 2]);
+    expect(blocks[2]).toMatchObject(buildInterval('08:00', '08:45'));
+  });
+
+  it('draws no segment for a pause', () => {
+    const pauses = [buildInterval('10:00', '11:00')];
+
+    const layout = createLayout([
+      buildEntry({ start: '09:00', end: '12:00', pauses }),
+    ]);
+
+    const [{ top, segments }] = layout.blocks;
+    expect(
+      segments.map(segment => getHourAt(layout, top + segment.top)),
+    ).toEqual([9, 11]);
+  });
+
+  it('marks the time after now as planned', () => {
+    const { blocks } = createLayout(buildEntries('14:00-16:00'), {
+      now: '14:30',
+    });
+
+    expect(blocks[0].segments).toMatchObject([
+      { isPlanned: false },
+      { isPlanned: true },
+    ]);
+  });
+
+  it('includes a timer at the instant it starts', () => {
+    const entries = [buildEntry({ start: '14:30', end: null })];
+
+    expect(createLayout(entries, { now: '14:30' }).blocks).toMatchObject([
+      { height: 44 },
+    ]);
+  });
+
+  it('positions an entry from another zone at its own wall-clock time', () => {
+    const entry = buildEntry({
+      start: '2027-01-14T15:10+09:00',
+      end: '2027-01-14T16:00+09:00',
+      timeZone: 'Asia/Tokyo',
+    });
+
+    const layout = createLayout([entry]);
+
+    expect(getHourAt(layout, layout.blocks[0].top)).toBe(15);
+  });
+});
+
+describe('gaps', () => {
+  it('cover the unlogged time up to the current minute', () => {
+    const { gaps } = createLayout(buildEntries('09:00-10:00'), {
+      now: '14:30:45',
+    });
+
+    expect(gaps).toMatchObject([
+      buildInterval('00:00', '09:00'),
+      buildInterval('10:00', '14:30'),
+    ]);
+  });
+
+  it('last at least 20 minutes', () => {
+    const { gaps } = createLayout(
+      buildEntries('00:00-09:00', '09:19-10:00', '10:20-23:59'),
+    );
+
+    expect(gaps).toMatchObject([buildInterval('10:00', '10:20')]);
+  });
+});
+
+describe('markers and focus bars', () => {
+  it('clusters only the moments whose targets would overlap', () => {
+    const { markers } = createLayout(
+      ['09:00', '09:05', '09:20', '12:00'].map(start => buildMoment({ start })),
+    );
+
+    expect(markers.map(marker => marker.slices.length)).toEqual([3, 1]);
+  });
+
+  it('positions a focus session at its hour', () => {
+    const layout = createLayout([], {
+      focusSessions: [buildFocusSession({ start: '09:00' })],
+    });
+
+    expect(getHourAt(layout, layout.focusBars[0].top)).toBe(9);
+  });
+});
+
+describe('daylight-saving days', () => {
+  it.each([
+    ['Europe/Berlin', '2027-03-28', [0, 1, 3, 4]],
+    ['Europe/Berlin', '2026-10-25', [0, 1, 2, 2]],
+    ['America/Havana', '2026-03-08', [1, 2, 3, 4]],
+    ['Australia/Lord_Howe', '2026-10-04', [0, 1, 3, 4]],
+  ])(
+    'starts the axis of %s %s with the hours %j',
+    (timeZone, date, expectedHours) => {
+      const { ticks } = createLayout([], { timeZone, date });
+
+      expect(listHours(ticks).slice(0, 4)).toEqual(expectedHours);
+    },
+  );
+
+  it('draws 23:10 of a 25-hour day after the 23:00 label', () => {
+    const timeZone = 'Europe/Berlin';
+    const entry = buildEntry({
+      start: '2026-10-25T23:10+01:00',
+      end: '2026-10-25T23:50+01:00',
+      timeZone,
+    });
+
+    const layout = createLayout([entry], { timeZone, date: '2026-10-25' });
+
+    expect(getHourAt(layout, layout.blocks[0].top)).toBe(23);
+  });
+});
+
+describe('getInitialScrollOffset', () => {
+  const entries = [
+    buildEntry({ start: '2027-01-13T23:00', end: '09:00' }),
+    buildEntry({ start: '13:00', end: '14:00' }),
+  ];
+
+  it('shows now in the lower part of the viewport', () => {
+    const layout = createLayout(entries, { now: '20:00' });
+
+    expect(layout.nowTop - getInitialScrollOffset(layout, 400)).toBe(300);
+  });
+
+  it('shows the first entry that starts on a past day', () => {
+    const layout = createLayout(entries);
+
+    expect(layout.blocks[1].top - getInitialScrollOffset(layout, 400)).toBe(
+      160,
+    );
+  });
+});
+
+describe('the layout of any day', () => {
+  const assertForAnyDay = assertLayout =>
+    fc.assert(
+      fc.property(arbitraryHistory, ({ entries, ...options }) => {
+        assertLayout(
+          createLayout(entries, options),
+          sliceEntries(entries, options),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+
+  const isBefore = (a, b) =>
+    a.top + a.height <= b.top || a.laneIndex + a.laneSpan <= b.laneIndex;
+
+  it('has each entry in exactly one touch target of at least 44 points', () => {
+    assertForAnyDay(({ blocks, markers }, slices) => {
+      const reachableSlices = [...blocks, ...markers]
+        .filter(target => target.height >= 44)
+        .flatMap(target => target.slices);
+
+      const listIds = items => items.map(slice => slice.record.id).sort();
+      expect(listIds(reachableSlices)).toEqual(listIds(slices));
+    });
+  });
+
+  it('has no block that covers another', () => {
+    assertForAnyDay(({ blocks }) => {
+      const overlappingPairs = cross(blocks, blocks).filter(
+        ([a, b]) => a !== b && !isBefore(a, b) && !isBefore(b, a),
+      );
+
+      expect(overlappingPairs).toEqual([]);
+    });
+  });
+});

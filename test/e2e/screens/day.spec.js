@@ -1,0 +1,71 @@
+import { expect } from '@playwright/test';
+import { captureScreen } from '../support/captureScreen';
+import {
+  advanceClock,
+  getButton,
+  openApp,
+  setServiceState,
+  test,
+} from '../support/fixtures';
+
+const openToday = async page => {
+  await getButton(page, 'Open today’s timeline').click();
+  await getButton(page, 'Previous day').waitFor();
+};
+
+const scrollToTop = locator =>
+  locator.evaluate(element => element.scrollIntoView());
+
+test('an ordinary day', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+  await openToday(page);
+  await expect(page.getByRole('button', { name: /Running$/ })).toBeInViewport();
+  await captureScreen(page, 'day-today');
+
+  await getButton(page, 'Previous day').click();
+  await captureScreen(page, 'day-past');
+
+  await scrollToTop(page.getByRole('heading', { name: 'Reflections' }));
+  await captureScreen(page, 'day-totals');
+});
+
+test('entry statuses', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+  await getButton(page, 'Start Run').click();
+  await getButton(page, 'Stop Run').waitFor();
+  await advanceClock(page, 200);
+  await openToday(page);
+  await captureScreen(page, 'day-auto-stopped');
+
+  await setServiceState(page, 'clock', { timeZone: 'Asia/Dubai' });
+  await setServiceState(page, 'locale', { uses24HourClock: false });
+  await captureScreen(page, 'day-other-zone');
+});
+
+test('a crowded day', async ({ page }) => {
+  await openApp(page, 'scenario=crowded');
+  await openToday(page);
+  await captureScreen(page, 'day-crowded');
+
+  await getButton(page, 'Previous day').click();
+  await captureScreen(page, 'day-60-entries');
+
+  await page
+    .getByRole('button', { name: /moments from/ })
+    .first()
+    .click();
+  await captureScreen(page, 'day-cluster');
+});
+
+for (const [name, nextDate] of [
+  ['23-hours', '2027-03-29'],
+  ['25-hours', '2026-10-26'],
+]) {
+  test(`a daylight-saving day of ${name}`, async ({ page }) => {
+    await openApp(page, 'scenario=sample', `${nextDate}T12:00Z`);
+    await openToday(page);
+    await getButton(page, 'Previous day').click();
+    await page.getByText(/^The clocks go/).waitFor();
+    await captureScreen(page, `day-${name}`);
+  });
+}
