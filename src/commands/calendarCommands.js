@@ -1,9 +1,10 @@
 import { upsertCalendarDays } from '../database/calendarDayRepository';
 import {
+  deleteUnusedActivity,
   readCatalog,
   upsertCatalogRecords,
 } from '../database/catalogRepository';
-import { upsertEntries } from '../database/entryRepository';
+import { deleteEntryRow, upsertEntries } from '../database/entryRepository';
 import { listTrackedOccurrences } from '../database/listTrackedOccurrences';
 import { AppError } from '../domain/AppError';
 import { getTrackedTiming, isSameOccurrence } from '../domain/calendarEvents';
@@ -23,15 +24,19 @@ const assertUntracked = async (transaction, event) => {
   }
 };
 
-const findOrCreateActivityId = async (
+const resolveActivity = async (
   { transaction, createId },
   { event, target, mode },
 ) => {
+  if (target.activityId) {
+    return { activityId: target.activityId, hasNewActivity: false };
+  }
+
   const { groupId, activityName } = namedActivitySchema.parse(target);
   const { activities } = (await readCatalog(transaction)).groupsById[groupId];
   const existingActivity = findActiveByName(activities, activityName);
   if (existingActivity) {
-    return existingActivity.id;
+    return { activityId: existingActivity.id, hasNewActivity: false };
   }
 
   const activity = {
@@ -45,23 +50,21 @@ const findOrCreateActivityId = async (
     archivedAt: null,
   };
   await upsertCatalogRecords(transaction, { activities: [activity] });
-  return activity.id;
+  return { activityId: activity.id, hasNewActivity: true };
 };
 
 /**
- * Resolves to the new Entry for the CalendarEvent `event`. `target` is either
- * `{ activityId }` or `{ groupId, activityName }`.
+ * Resolves to the new Entry for the CalendarEvent `event`, with `hasNewActivity`.
+ * `target` is either `{ activityId }` or `{ groupId, activityName }`.
  */
 export const trackCalendarEvent = async (context, { event, target }) => {
   await assertUntracked(context.transaction, event);
   const timing = getTrackedTiming(event, context.now);
-  const activityId =
-    target.activityId ??
-    (await findOrCreateActivityId(context, {
-      event,
-      target,
-      mode: timing.kind,
-    }));
+  const { activityId, hasNewActivity } = await resolveActivity(context, {
+    event,
+    target,
+    mode: timing.kind,
+  });
 
   const entry = createEntry(context, {
     ...timing,
@@ -71,7 +74,18 @@ export const trackCalendarEvent = async (context, { event, target }) => {
     calendarEventStartAt: event.startAt,
   });
   await upsertEntries(context.transaction, [entry]);
-  return entry;
+  return { ...entry, hasNewActivity };
+};
+
+/** Takes the result of `trackCalendarEvent`. */
+export const undoTrackedEvent = async (
+  { transaction, now },
+  { id, activityId, hasNewActivity },
+) => {
+  await deleteEntryRow(transaction, id, now);
+  if (hasNewActivity) {
+    await deleteUnusedActivity(transaction, activityId);
+  }
 };
 
 export const saveCalendarDay = ({ transaction }, calendarDay) =>

@@ -94,6 +94,15 @@ export const deleteQuickActions = (transaction, groupId) =>
     groupId,
   ]);
 
+/** Does nothing if an entry or a quick action refers to the activity. */
+export const deleteUnusedActivity = (transaction, activityId) =>
+  transaction.execute(
+    `DELETE FROM activities WHERE id = ?
+      AND NOT EXISTS (SELECT 1 FROM entries WHERE activity_id = activities.id)
+      AND id NOT IN (SELECT activity_id FROM quick_actions)`,
+    [activityId],
+  );
+
 /** Foreign keys cascade to the group's definitions, entries and photos. */
 export const deleteGroupRow = (transaction, groupId) =>
   transaction.execute('DELETE FROM activity_groups WHERE id = ?', [groupId]);

@@ -116,7 +116,7 @@ export const groupDraftSchema = z
     fields: z.array(fieldSchema),
     quickActions: z
       .array(quickActionSchema)
-      .max(MAX_QUICK_ACTION_COUNT, i18n.t('errors.QUICK_ACTION_LIMIT')),
+      .max(MAX_QUICK_ACTION_COUNT, i18n.t('groupValidation.quickActionLimit')),
   })
   .superRefine((draft, context) => {
     for (const quickAction of draft.quickActions) {

@@ -1,28 +1,32 @@
-import { trackCalendarEvent } from '../../src/commands/calendarCommands';
+import {
+  trackCalendarEvent,
+  undoTrackedEvent,
+} from '../../src/commands/calendarCommands';
+import { logMoment } from '../../src/commands/entryCommands';
 import { buildCalendarEvent } from '../support/buildCalendarEvent';
 import { BASIC_CATALOG, buildInterval } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
 import { listGroups } from '../support/groupFixtures';
 
-describe('trackCalendarEvent', () => {
-  let testContext;
+let testContext;
 
-  beforeEach(async () => {
-    testContext = await createTestContext({ records: BASIC_CATALOG });
+beforeEach(async () => {
+  testContext = await createTestContext({ records: BASIC_CATALOG });
+});
+
+const trackAsMeeting = properties =>
+  testContext.runCommand(trackCalendarEvent, {
+    event: buildCalendarEvent(properties),
+    target: { activityId: 'meeting' },
   });
 
-  const trackAsMeeting = properties =>
-    testContext.runCommand(trackCalendarEvent, {
-      event: buildCalendarEvent(properties),
-      target: { activityId: 'meeting' },
-    });
+const trackWithName = activityName =>
+  testContext.runCommand(trackCalendarEvent, {
+    event: buildCalendarEvent(),
+    target: { groupId: 'group', activityName },
+  });
 
-  const trackWithName = activityName =>
-    testContext.runCommand(trackCalendarEvent, {
-      event: buildCalendarEvent(),
-      target: { groupId: 'group', activityName },
-    });
-
+describe('trackCalendarEvent', () => {
   it.each([
     ['past', '09:30', '10:15'],
     ['current', '14:00', '15:00'],
@@ -109,5 +113,31 @@ describe('trackCalendarEvent', () => {
     ['x'.repeat(41), 'at most 40'],
   ])('rejects activityName %j', async (activityName, message) => {
     await expect(trackWithName(activityName)).rejects.toThrow(message);
+  });
+});
+
+describe('undoTrackedEvent', () => {
+  it.each(['Design review', 'Meeting'])(
+    'restores the records from before tracking as %s',
+    async activityName => {
+      const initialGroups = await listGroups(testContext);
+      const entry = await trackWithName(activityName);
+
+      await testContext.runCommand(undoTrackedEvent, entry);
+
+      expect(await listGroups(testContext)).toEqual(initialGroups);
+      expect(await testContext.listEntries()).toEqual([]);
+    },
+  );
+
+  it('keeps a new activity that has another entry', async () => {
+    const entry = await trackWithName('Design review');
+    await testContext.runCommand(logMoment, { activityId: entry.activityId });
+
+    await testContext.runCommand(undoTrackedEvent, entry);
+
+    expect(await testContext.listEntries()).toMatchObject([
+      { activityId: entry.activityId, source: 'phone' },
+    ]);
   });
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildMoment, parseTime } from '../../support/builders';
 import { listGroups } from '../../support/groupFixtures';
+import { navigateFromToday } from '../../support/navigateFromToday';
 import { openGroupEditor } from '../../support/openGroupEditor';
 import { pressButton, pressControl, typeText } from '../../support/renderApp';
 
@@ -145,8 +146,7 @@ describe('FieldSheet', () => {
     await pressButton('Done');
     await pressButton('Save');
 
-    await pressButton('Open today’s timeline');
-    await pressButton(/^Coffee.*09:00/);
+    await navigateFromToday('EntryDetail', { entryId: 'coffee-09:00' });
 
     expect(screen.getByRole('radio', { name: 'Coffee shop' })).toBeChecked();
   });

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { buildEntry, buildMoment, parseTime } from '../../support/builders';
-import { listGroups } from '../../support/groupFixtures';
+import {
+  buildEntry,
+  buildField,
+  buildFocusSession,
+  buildMoment,
+  parseTime,
+} from '../../support/builders';
+import { FULL_CATALOG, listGroups } from '../../support/groupFixtures';
 import { openGroupEditor } from '../../support/openGroupEditor';
 import {
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -50,6 +57,19 @@ describe('GroupEditorScreen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/nothing was changed/);
     expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Routine');
     expect(await listGroups(testContext)).toMatchObject([{ name: 'Daily' }]);
+  });
+
+  it('states the reason when an imported field is invalid', async () => {
+    await openGroupEditor({
+      fields: [buildField({ unit: 'x'.repeat(17) })],
+      quickActions: [],
+    });
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /at most 16 characters/,
+    );
   });
 
   it('asks before discarding a removed activity', async () => {
@@ -141,7 +161,7 @@ describe('archiving and deleting', () => {
     await pressButton('Delete group');
 
     expect(
-      screen.getByText(/deletes 2 entries and 0 photos/),
+      screen.getByText(/deletes its 2 entries, with no photos/),
     ).toBeOnTheScreen();
   });
 
@@ -153,6 +173,32 @@ describe('archiving and deleting', () => {
 
     expect(screen.getByText('Create your first group')).toBeOnTheScreen();
   });
+
+  it.each(['Focus', 'History'])(
+    'renders the mounted %s tab after its group is deleted',
+    async name => {
+      const link = { linkedActivityId: 'meeting' };
+      const session = buildFocusSession({ start: '14:20', end: null, ...link });
+      await renderApp({
+        settings: { focus: link },
+        records: {
+          ...FULL_CATALOG,
+          entries: ENTRIES,
+          focusSessions: [session],
+        },
+      });
+      await openTab(name);
+      await openTab('Today');
+      await pressButton('Options for Daily');
+      await pressButton('Edit group');
+
+      await pressButton('Delete group');
+      await pressButton('Delete');
+      await openTab(name);
+
+      expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    },
+  );
 
   it('keeps the entries when Archive is chosen instead', async () => {
     const testContext = await openGroupEditor({ entries: ENTRIES });

@@ -73,9 +73,22 @@ describe('QuickActionsSection', () => {
 
     await pressButton('Save');
 
-    expect(
-      screen.getByText(/“Flat white” uses an activity you removed/),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /“Flat white” uses an activity you removed/,
+    );
+  });
+
+  it('marks an invalidated preset when its sheet opens', async () => {
+    await openGroupEditor();
+    await pressButton('Where');
+    await pressButton('Remove Option 2');
+    await pressButton('Done');
+
+    await pressButton('Flat white');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Choose one of the options.',
+    );
   });
 
   it('saves once another activity replaces the removed one', async () => {

@@ -16,16 +16,18 @@ const CalendarSwitches = ({ calendars }) => {
   const updateSettings = useUpdateSettings();
   const accounts = groups(calendars, calendar => calendar.accountName);
 
-  // Built from `calendars`, so ids that the device no longer has are dropped.
-  const handleChange = (changedId, isOn) =>
+  const handleChange = (changedId, isOn) => {
+    // Built from `calendars`, so ids that the device no longer has are dropped.
+    const calendarIds = calendars
+      .map(calendar => calendar.id)
+      .filter(id => (id === changedId ? isOn : storedIds.includes(id)));
+    // With a selection, Today must report a revoked permission. After the last
+    // calendar is turned off, it must not ask for a selection.
     updateSettings({
-      calendarIds: calendars
-        .map(calendar => calendar.id)
-        .filter(id => (id === changedId ? isOn : storedIds.includes(id))),
-      // After a calendar is turned on, Today must report a revoked permission.
-      // After the last one is turned off, it must not ask for a selection.
-      isCalendarPromptDismissed: !isOn,
+      calendarIds,
+      isCalendarPromptDismissed: calendarIds.length === 0,
     });
+  };
 
   return (
     <>

@@ -61,30 +61,29 @@ const DraftListSection = ({
 
   return (
     <Section title={title} action={reorderToggle}>
-      <FormField error={error}>
-        <ListCard>
-          {items.map(renderRow)}
-          <Touchable
-            label={addTitle}
-            className="min-h-[48px] flex-row items-center gap-3 py-2.5"
-            onPress={onAdd}
-          >
-            <View className="w-10 items-center">
-              <Icon icon={faPlus} size={14} color={colors.primary} />
-            </View>
-            <View className="flex-1">
-              <AppText variant="label" tone="primary">
-                {addTitle}
+      <ListCard>
+        {items.map(renderRow)}
+        {Boolean(error) && <FormField error={error} className="py-2.5" />}
+        <Touchable
+          label={addTitle}
+          className="min-h-[48px] flex-row items-center gap-3 py-2.5"
+          onPress={onAdd}
+        >
+          <View className="w-10 items-center">
+            <Icon icon={faPlus} size={14} color={colors.primary} />
+          </View>
+          <View className="flex-1">
+            <AppText variant="label" tone="primary">
+              {addTitle}
+            </AppText>
+            {items.length === 0 && (
+              <AppText variant="caption" tone="muted">
+                {emptyHint}
               </AppText>
-              {items.length === 0 && (
-                <AppText variant="caption" tone="muted">
-                  {emptyHint}
-                </AppText>
-              )}
-            </View>
-          </Touchable>
-        </ListCard>
-      </FormField>
+            )}
+          </View>
+        </Touchable>
+      </ListCard>
     </Section>
   );
 };

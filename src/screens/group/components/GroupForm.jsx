@@ -3,6 +3,7 @@ import { least } from 'd3-array';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { saveGroup } from '../../../commands/saveGroup';
 import Button from '../../../components/Button';
 import DetailHeader from '../../../components/DetailHeader';
@@ -13,10 +14,13 @@ import {
   createGroupDraft,
   EMPTY_GROUP_LISTS,
 } from '../../../domain/groupDraft';
-import { groupDraftSchema } from '../../../domain/groupSchemas';
+import {
+  groupDraftSchema,
+  parseGroupDraft,
+} from '../../../domain/groupSchemas';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { showErrorToast } from '../../../utils/toasts';
+import { runWithErrorToast } from '../../../utils/toasts';
 import ActivitiesSection from './ActivitiesSection';
 import FieldsSection from './FieldsSection';
 import GroupIdentityCard from './GroupIdentityCard';
@@ -46,7 +50,7 @@ const GroupForm = ({ title, catalog, groupId }) => {
       ? catalog.groupsById[groupId]
       : createBlankGroup(crypto.randomUUID(), catalog.groups),
   );
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, getValues, handleSubmit, reset } = useForm({
     defaultValues: createGroupDraft(initialGroup),
     mode: 'onChange',
     resolver: zodResolver(groupDraftSchema),
@@ -65,9 +69,12 @@ const GroupForm = ({ title, catalog, groupId }) => {
   const handleInvalid = errors => {
     if (errors.name) {
       scrollViewRef.current.scrollTo({ y: 0 });
-    } else {
+    } else if (errors.quickActions?.message) {
       scrollViewRef.current.scrollToEnd();
-      showErrorToast({ code: 'GROUP_HAS_INVALID_ITEM' });
+      AccessibilityInfo.announceForAccessibility(errors.quickActions.message);
+    } else {
+      // An item from an imported backup has not passed the editor's sheets.
+      runWithErrorToast(() => parseGroupDraft(getValues()));
     }
   };
 

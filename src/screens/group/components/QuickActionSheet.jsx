@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
@@ -24,7 +25,7 @@ const QuickActionSheet = ({ editor, activities, groupFields }) => {
   const { item: quickAction, otherItems, isNew } = editor;
   const otherNames = otherItems.map(({ label }) => label);
   const fields = getPresetFields(groupFields);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, trigger } = useForm({
     defaultValues: {
       label: quickAction.label,
       activityId: quickAction.activityId,
@@ -36,6 +37,11 @@ const QuickActionSheet = ({ editor, activities, groupFields }) => {
     ),
   });
   const activityInput = useController({ control, name: 'activityId' });
+
+  // Marks the inputs that an edit to the group has invalidated.
+  useEffect(() => {
+    trigger(['activityId', 'presetValues']);
+  }, [trigger]);
 
   const handleValid = values => {
     const removedFieldPresets = Object.entries(quickAction.presetValues).filter(
@@ -72,7 +78,7 @@ const QuickActionSheet = ({ editor, activities, groupFields }) => {
       >
         {activities.length === 0 && (
           <AppText tone="secondary" className="px-1">
-            {t('errors.QUICK_ACTION_WITHOUT_ACTIVITY')}
+            {t('groupValidation.noActivities')}
           </AppText>
         )}
         {activities.map(({ id, name }) => (

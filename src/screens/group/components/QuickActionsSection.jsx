@@ -1,17 +1,25 @@
 import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useFormatters } from '../../../context/DeviceContext';
 import {
   getQuickActionError,
   MAX_QUICK_ACTION_COUNT,
 } from '../../../domain/groupSchemas';
-import { showErrorToast } from '../../../utils/toasts';
 import { useDraftList } from '../hooks/useDraftList';
 import { describeQuickAction } from '../itemSummaries';
 import DraftListSection from './DraftListSection';
 import QuickActionSheet from './QuickActionSheet';
+
+const getAddErrorKey = (quickActions, activities) => {
+  if (quickActions.length >= MAX_QUICK_ACTION_COUNT) {
+    return 'groupValidation.quickActionLimit';
+  }
+  return activities.length === 0 ? 'groupValidation.noActivities' : null;
+};
 
 const QuickActionsSection = ({ control, color, initialGroup }) => {
   const { t } = useTranslation();
@@ -21,6 +29,8 @@ const QuickActionsSection = ({ control, color, initialGroup }) => {
     control,
     name: ['activities', 'fields'],
   });
+  const [shownErrorKey, setShownErrorKey] = useState(null);
+  const addErrorKey = getAddErrorKey(list.items, activities);
 
   const getError = quickAction =>
     getQuickActionError(quickAction, { activities, fields });
@@ -46,11 +56,15 @@ const QuickActionsSection = ({ control, color, initialGroup }) => {
     };
   };
 
+  const errors = list.items.map(getError).filter(Boolean);
+  if (addErrorKey && addErrorKey === shownErrorKey) {
+    errors.push(t(addErrorKey));
+  }
+
   const handleAdd = () => {
-    if (list.items.length >= MAX_QUICK_ACTION_COUNT) {
-      showErrorToast({ code: 'QUICK_ACTION_LIMIT' });
-    } else if (activities.length === 0) {
-      showErrorToast({ code: 'QUICK_ACTION_WITHOUT_ACTIVITY' });
+    setShownErrorKey(addErrorKey);
+    if (addErrorKey) {
+      AccessibilityInfo.announceForAccessibility(t(addErrorKey));
     } else {
       list.editNewItem({
         label: '',
@@ -69,7 +83,7 @@ const QuickActionsSection = ({ control, color, initialGroup }) => {
         })}
         addTitle={t('quickActionEditor.add')}
         emptyHint={t('quickActionEditor.emptyHint')}
-        error={list.items.map(getError).filter(Boolean).join('\n')}
+        error={errors.join('\n')}
         list={list}
         getRowProps={getRowProps}
         onAdd={handleAdd}
