@@ -18,13 +18,20 @@ const openFocusTab = async (page, scenario) => {
   await openTab(page, 'Focus');
 };
 
-const fillField = (page, label, text) => getControl(page, 'textbox', label).fill(text);
+const fillField = (page, label, text) =>
+  getControl(page, 'textbox', label).fill(text);
 
 const completeSession = async page => {
   await getButton(page, 'Start focus').click();
   await getButton(page, 'Hold to end').waitFor();
   await advanceClock(page, 26);
   await getButton(page, 'Skip break').waitFor();
+};
+
+// The double-tap guard ignores the next press until the clock has advanced.
+const skipBreak = async page => {
+  await getButton(page, 'Skip break').click();
+  await advanceClock(page, 1);
 };
 
 const captureNotice = async (page, buttonName, name) => {
@@ -37,7 +44,7 @@ test('focus phases', async ({ page }) => {
   await completeSession(page);
   await captureScreen(page, 'focus-short-break');
 
-  await getButton(page, 'Skip break').click();
+  await skipBreak(page);
   await getButton(page, 'Start focus').click();
   await getButton(page, 'Hold to end').waitFor();
   await advanceClock(page, 7.3);
@@ -63,11 +70,11 @@ test('focus goal', async ({ page }) => {
   await fillField(page, 'Long break every', '2');
   await getButton(page, 'Save').click();
   await completeSession(page);
-  await getButton(page, 'Skip break').click();
+  await skipBreak(page);
   await completeSession(page);
   await captureScreen(page, 'focus-long-break');
 
-  await getButton(page, 'Skip break').click();
+  await skipBreak(page);
   await captureScreen(page, 'focus-goal-reached');
 });
 
@@ -78,15 +85,25 @@ test('focus notices and limits', async ({ page }) => {
   await setServiceState(page, 'notifier', { permissionStatus: 'denied' });
   await captureNotice(page, 'Open Settings', 'focus-denied');
 
-  await setServiceState(page, 'notifier', { permissionStatus: 'granted', allowsExactAlarms: false });
+  await setServiceState(page, 'notifier', {
+    permissionStatus: 'granted',
+    allowsExactAlarms: false,
+  });
   await captureNotice(page, 'Allow alarms', 'focus-inexact');
 
   await setServiceState(page, 'notifier', { allowsExactAlarms: true });
   await getButton(page, 'Goal and durations').click();
-  await fillField(page, 'Goal name', 'Literature review and methodology drafts');
+  await fillField(
+    page,
+    'Goal name',
+    'Literature review and methodology drafts',
+  );
   await fillField(page, 'Sessions a day', '20');
   await fillField(page, 'Focus session', '90');
   await getButton(page, 'Save').click();
   await getButton(page, 'Start focus').click();
   await captureScreen(page, 'focus-crowded');
+
+  await getButton(page, 'Link an activity').click();
+  await captureScreen(page, 'focus-activity-picker-empty');
 });

@@ -17,11 +17,25 @@ describe('the countdown', () => {
 
     await pressButton('Start focus');
 
-    expect(screen.getByRole('timer')).toHaveAccessibleName('Focus, 25:00 left. Short break at 09:40');
+    expect(screen.getByRole('timer')).toHaveAccessibleName(
+      'Focus, 25:00 left. Short break at 09:40',
+    );
+  });
+
+  it('ignores a second tap that lands on Pause', async () => {
+    const { advanceTime, listFocusSessions } = await renderFocusTab();
+
+    await pressButton('Start focus');
+    await advanceTime(200);
+    await pressButton('Pause');
+
+    expect(await listFocusSessions()).toMatchObject([{ state: 'running' }]);
   });
 
   it('decreases each second', async () => {
-    const { advanceTime } = await renderFocusTab({ focusSessions: [buildRunningSession()] });
+    const { advanceTime } = await renderFocusTab({
+      focusSessions: [buildRunningSession()],
+    });
 
     await advanceTime(2000);
 
@@ -29,7 +43,9 @@ describe('the countdown', () => {
   });
 
   it('includes the time spent in the background', async () => {
-    const { setTime, enterForeground } = await renderFocusTab({ focusSessions: [buildRunningSession()] });
+    const { setTime, enterForeground } = await renderFocusTab({
+      focusSessions: [buildRunningSession()],
+    });
 
     setTime('09:22');
     await enterForeground();
@@ -38,12 +54,16 @@ describe('the countdown', () => {
   });
 
   it('stops after Pause', async () => {
-    const { advanceTime } = await renderFocusTab({ focusSessions: [buildRunningSession()] });
+    const { advanceTime } = await renderFocusTab({
+      focusSessions: [buildRunningSession()],
+    });
 
     await pressButton('Pause');
     await advanceTime(3000);
 
-    expect(screen.getByRole('timer')).toHaveAccessibleName('Focus, 10:00 left. Paused');
+    expect(screen.getByRole('timer')).toHaveAccessibleName(
+      'Focus, 10:00 left. Paused',
+    );
   });
 
   it('continues after Resume', async () => {
@@ -51,11 +71,16 @@ describe('the countdown', () => {
 
     await pressButton('Resume');
 
-    expect(screen.getByRole('timer')).toHaveAccessibleName('Focus, 15:00 left. Short break at 09:30');
+    expect(screen.getByRole('timer')).toHaveAccessibleName(
+      'Focus, 15:00 left. Short break at 09:30',
+    );
   });
 
   it('returns to idle after Skip break', async () => {
-    await renderFocusTab({ now: '09:26', focusSessions: [buildRunningBreak()] });
+    await renderFocusTab({
+      now: '09:26',
+      focusSessions: [buildRunningBreak()],
+    });
 
     await pressButton('Skip break');
 
@@ -76,7 +101,10 @@ describe('the countdown', () => {
 describe('the daily goal', () => {
   it('counts the minutes of an ended session, but not the session', async () => {
     await renderFocusTab({
-      focusSessions: [...buildCompletedSessions(1), buildFocusSession({ state: 'ended', end: '09:10' })],
+      focusSessions: [
+        ...buildCompletedSessions(1),
+        buildFocusSession({ state: 'ended', end: '09:10' }),
+      ],
     });
 
     expect(screen.getByText('1 of 4')).toBeOnTheScreen();
@@ -84,13 +112,19 @@ describe('the daily goal', () => {
   });
 
   it('does not count a break as focus time', async () => {
-    await renderFocusTab({ now: '09:29', focusSessions: [buildFocusSession(), buildRunningBreak()] });
+    await renderFocusTab({
+      now: '09:29',
+      focusSessions: [buildFocusSession(), buildRunningBreak()],
+    });
 
     expect(screen.getByText('25m focused today')).toBeOnTheScreen();
   });
 
   it('names the next session that earns a long break', async () => {
-    await renderFocusTab({ focus: { dailyGoal: 10 }, focusSessions: buildCompletedSessions(4) });
+    await renderFocusTab({
+      focus: { dailyGoal: 10 },
+      focusSessions: buildCompletedSessions(4),
+    });
 
     expect(screen.getByText('Long break after session 8')).toBeOnTheScreen();
   });
@@ -109,7 +143,10 @@ describe('the daily goal', () => {
   });
 
   it('resets at midnight while the screen is open', async () => {
-    const { advanceTime } = await renderFocusTab({ now: '23:59:59', focusSessions: buildCompletedSessions(2) });
+    const { advanceTime } = await renderFocusTab({
+      now: '23:59:59',
+      focusSessions: buildCompletedSessions(2),
+    });
 
     await advanceTime(1000);
 
@@ -128,12 +165,16 @@ describe('the linked activity', () => {
   });
 
   it('applies a choice to the running phase and to later ones', async () => {
-    const { getState, listFocusSessions } = await renderFocusTab({ focusSessions: [buildRunningSession()] });
+    const { getState, listFocusSessions } = await renderFocusTab({
+      focusSessions: [buildRunningSession()],
+    });
 
     await pressButton('Link an activity');
     await pressControl('radio', 'Meeting');
 
-    expect(await listFocusSessions()).toMatchObject([{ linkedActivityId: 'meeting' }]);
+    expect(await listFocusSessions()).toMatchObject([
+      { linkedActivityId: 'meeting' },
+    ]);
     expect(getState().settings.focus.linkedActivityId).toBe('meeting');
   });
 

@@ -13,6 +13,7 @@ import {
   startFocusSession,
 } from '../../../commands/focusCommands';
 import { useCommand } from '../../../hooks/useCommand';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { PHASE_COLORS } from '../phaseColors';
 import HoldToEndButton from './HoldToEndButton';
 
@@ -29,24 +30,25 @@ const FocusControls = ({ session }) => {
   const resumeSession = useCommand(resumeFocusSession);
   const endSession = useCommand(endFocusSession);
 
-  const createHandler = (runCommand, input) => () => {
+  // The buttons share one guard, because each replaces another at its position.
+  const handlePress = useDoubleTapGuard((runCommand, input) => {
     haptics.playImpact();
     runCommand(input);
-  };
+  });
 
   if (session === null) {
     return (
       <Button
         icon={faPlay}
         title={t('focus.controls.start')}
-        onPress={createHandler(startSession)}
+        onPress={() => handlePress(startSession)}
       />
     );
   }
 
   const input = { sessionId: session.id };
   const isPaused = session.state === 'paused';
-  const handleEnd = createHandler(endSession, input);
+  const handleEnd = () => handlePress(endSession, input);
 
   return (
     <View className="flex-row gap-3">
@@ -57,7 +59,9 @@ const FocusControls = ({ session }) => {
           ...HALF_WIDTH_STYLE,
           backgroundColor: getAccent(PHASE_COLORS[session.phase]).color,
         }}
-        onPress={createHandler(isPaused ? resumeSession : pauseSession, input)}
+        onPress={() =>
+          handlePress(isPaused ? resumeSession : pauseSession, input)
+        }
       />
       {session.phase === 'focus' ? (
         <HoldToEndButton style={HALF_WIDTH_STYLE} onEnd={handleEnd} />
