@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import GroupHeading from '../../../components/GroupHeading';
 import Icon from '../../../components/Icon';
-import IconTile from '../../../components/IconTile';
-import { GROUP_ICONS } from '../../../constants/groupIcons';
 import { useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { getActiveMs } from '../../../domain/timers';
@@ -23,20 +22,17 @@ const EntrySheetHeader = ({ entry, activity, group, onUndo }) => {
       ? { duration: formatDuration(getActiveMs(entry, entry.endAt)) }
       : { time: formatTime(entry.startAt, entry.timeZone) };
 
+  const caption = (
+    <View className="flex-row items-center gap-1.5">
+      <Icon icon={faCircleCheck} size={12} color={colors.primary} />
+      <AppText variant="caption" tone="primary" className="shrink">
+        {t(`entry.status.${status}`, statusParams)}
+      </AppText>
+    </View>
+  );
+
   return (
-    <View className="flex-row items-center gap-3">
-      <IconTile icon={GROUP_ICONS[group.icon]} color={group.color} />
-      <View className="flex-1">
-        <AppText role="heading" variant="title">
-          {activity.name}
-        </AppText>
-        <View className="flex-row items-center gap-1.5">
-          <Icon icon={faCircleCheck} size={12} color={colors.primary} />
-          <AppText variant="caption" tone="primary" className="shrink">
-            {t(`entry.status.${status}`, statusParams)}
-          </AppText>
-        </View>
-      </View>
+    <GroupHeading group={group} title={activity.name} caption={caption}>
       <Button
         title={t('common.undo')}
         icon={faRotateLeft}
@@ -44,7 +40,7 @@ const EntrySheetHeader = ({ entry, activity, group, onUndo }) => {
         size="small"
         onPress={onUndo}
       />
-    </View>
+    </GroupHeading>
   );
 };
 

@@ -4,7 +4,7 @@ import { isActive } from '../../../domain/catalog';
 import { getTotalMs, isMomentSlice } from '../../../domain/dayTotals';
 import ActivityChip from './ActivityChip';
 import AddActivityButton from './AddActivityButton';
-import GroupHeader from './GroupHeader';
+import GroupCardHeader from './GroupCardHeader';
 import QuickActionRow from './QuickActionRow';
 
 /** Passes numbers to its memoised children, so a log re-renders few of them. */
@@ -14,7 +14,7 @@ const GroupCard = ({ group, slices, openEntries, actions }) => {
 
   return (
     <Card className="gap-2">
-      <GroupHeader
+      <GroupCardHeader
         group={group}
         hasEntries={slices.length > 0}
         totalMs={getTotalMs(slices)}

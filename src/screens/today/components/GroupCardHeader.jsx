@@ -1,17 +1,15 @@
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import AppText from '../../../components/AppText';
+import GroupHeading from '../../../components/GroupHeading';
 import IconButton from '../../../components/IconButton';
-import IconTile from '../../../components/IconTile';
-import { GROUP_ICONS } from '../../../constants/groupIcons';
 import { useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDuration } from '../../../localization/formatDuration';
 import GroupMenuSheet from './GroupMenuSheet';
 
-const GroupHeader = ({
+const GroupCardHeader = ({
   group,
   hasEntries,
   totalMs,
@@ -35,17 +33,14 @@ const GroupHeader = ({
     return t('today.group.duration', { count: momentCount, duration });
   };
 
+  const caption = (
+    <AppText variant="caption" tone="muted">
+      {getCaption()}
+    </AppText>
+  );
+
   return (
-    <View className="flex-row items-center gap-3 pb-0.5">
-      <IconTile icon={GROUP_ICONS[group.icon]} color={group.color} />
-      <View className="flex-1">
-        <AppText role="heading" variant="title">
-          {group.name}
-        </AppText>
-        <AppText variant="caption" tone="muted">
-          {getCaption()}
-        </AppText>
-      </View>
+    <GroupHeading group={group} title={group.name} caption={caption}>
       <IconButton
         icon={faEllipsis}
         iconColor={colors.foregroundMuted}
@@ -57,8 +52,8 @@ const GroupHeader = ({
       {isMenuOpen && (
         <GroupMenuSheet group={group} onClose={() => setIsMenuOpen(false)} />
       )}
-    </View>
+    </GroupHeading>
   );
 };
 
-export default memo(GroupHeader);
+export default memo(GroupCardHeader);
