@@ -1,8 +1,10 @@
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./test/e2e/support/findChromium');
 
-const port = process.env.PORT ?? '5183';
-const baseURL = `http://localhost:${port}`;
+// Flows run on the dev server, which reports React's warnings. Screens run on a
+// production build, which loads faster.
+const devPort = Number(process.env.PORT ?? 5183);
+const buildPort = devPort + 100;
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -12,6 +14,7 @@ const screenProjects = [REGULAR_VIEWPORT, SMALL_VIEWPORT].flatMap(viewport =>
     name: `${colorScheme}-${viewport.width}`,
     testDir: 'test/e2e/screens',
     use: {
+      baseURL: `http://localhost:${buildPort}`,
       colorScheme,
       viewport,
       reducedMotion: 'reduce',
@@ -20,13 +23,21 @@ const screenProjects = [REGULAR_VIEWPORT, SMALL_VIEWPORT].flatMap(viewport =>
   })),
 );
 
+const defineServer = (scriptName, port) => ({
+  command: `npm run ${scriptName}`,
+  url: `http://localhost:${port}`,
+  env: { PORT: String(port), BROWSER: 'none' },
+  reuseExistingServer: !process.env.CI,
+  timeout: 180000,
+});
+
 module.exports = defineConfig({
   outputDir: 'output/playwright',
   reporter: 'list',
   timeout: 180000,
   expect: { timeout: 20000 },
   use: {
-    baseURL,
+    baseURL: `http://localhost:${devPort}`,
     actionTimeout: 30000,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
@@ -34,10 +45,5 @@ module.exports = defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [{ name: 'flows', testDir: 'test/e2e/flows' }, ...screenProjects],
-  webServer: {
-    command: 'npm run dev',
-    url: baseURL,
-    env: { PORT: port, BROWSER: 'none' },
-    reuseExistingServer: !process.env.CI,
-  },
+  webServer: [defineServer('dev', devPort), defineServer('preview', buildPort)],
 });
