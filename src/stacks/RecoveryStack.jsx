@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import RecoveryImportScreen from '../screens/recovery/RecoveryImportScreen';
 import RecoveryScreen from '../screens/recovery/RecoveryScreen';
 import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 
@@ -7,6 +8,7 @@ const Stack = createNativeStackNavigator();
 const RecoveryStack = () => (
   <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
     <Stack.Screen name="Recovery" component={RecoveryScreen} />
+    <Stack.Screen name="RecoveryImport" component={RecoveryImportScreen} />
   </Stack.Navigator>
 );
 

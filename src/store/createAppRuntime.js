@@ -40,15 +40,18 @@ export const createAppRuntime = services => {
       const { stopStore } = state;
       setState({ status: 'closed' });
       await stopStore();
-      await services.storage.closeStorage();
     }
+  };
+
+  const eraseStorage = async () => {
+    await services.notifier.cancelAll();
+    await services.storage.eraseStorage();
   };
 
   const eraseEverything = async () => {
     try {
       await closeStore();
-      await services.notifier.cancelAll();
-      await services.storage.eraseStorage();
+      await eraseStorage();
     } catch ({ message }) {
       setState({
         status: 'failed',
@@ -57,6 +60,19 @@ export const createAppRuntime = services => {
       return state;
     }
     return openStore();
+  };
+
+  const replaceFailedStorage = async importThunk => {
+    await eraseStorage();
+    const { store, stopStore } = await openAppStore(services);
+    try {
+      const result = await store.dispatch(importThunk);
+      setState({ status: 'ready', store, stopStore });
+      return result;
+    } catch (error) {
+      await stopStore();
+      throw error;
+    }
   };
 
   return {
@@ -75,5 +91,11 @@ export const createAppRuntime = services => {
      * Live Activity and resets the watch.
      */
     eraseEverything: () => enqueueTask(eraseEverything),
+    /**
+     * Erases storage that did not open, and resolves to the result of
+     * `importThunk` on a new store, which becomes ready only after that.
+     */
+    replaceFailedStorage: importThunk =>
+      enqueueTask(() => replaceFailedStorage(importThunk)),
   };
 };

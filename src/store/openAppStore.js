@@ -26,7 +26,7 @@ const waitForEffects =
 
 /**
  * Opens and migrates storage, and starts a store on it. `stopStore` removes its
- * subscriptions and resolves when no side effect is running.
+ * subscriptions, waits for running side effects and closes storage.
  */
 export const openAppStore = async services => {
   const storage = await services.storage.openStorage();
@@ -44,9 +44,10 @@ export const openAppStore = async services => {
     store.dispatch(subscribe()),
   );
 
-  const stopStore = () => {
+  const stopStore = async () => {
     unsubscribers.forEach(unsubscribe => unsubscribe());
-    return store.dispatch(waitForEffects());
+    await store.dispatch(waitForEffects());
+    await services.storage.closeStorage();
   };
 
   return { store, stopStore };

@@ -4,27 +4,19 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
 import { useFormatters } from '../../../context/DeviceContext';
-
-const BYTES_PER_MEGABYTE = 1e6;
-const MAX_FRACTIONAL_MEGABYTES = 10;
+import { formatByteCount } from '../../../localization/formatByteCount';
 
 const StorageSummaryCard = ({ summary }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
 
-  const megabytes = summary.byteCount / BYTES_PER_MEGABYTE;
   const figures = [
     ...['entryCount', 'reflectionCount', 'photoCount'].map(name => ({
       value: formatNumber(summary[name]),
       label: t(`yourData.counts.${name}`, { count: summary[name] }),
     })),
     {
-      value: t('yourData.megabytes', {
-        size: formatNumber(
-          megabytes,
-          megabytes < MAX_FRACTIONAL_MEGABYTES ? 1 : 0,
-        ),
-      }),
+      value: formatByteCount(summary.byteCount, { formatNumber }),
       label: t('yourData.totalSize'),
     },
   ];
