@@ -4,6 +4,9 @@
  * @property {number} endAt
  */
 
+export const hasEqualBounds = (a, b) =>
+  a.startAt === b.startAt && a.endAt === b.endAt;
+
 /** Returns the non-empty parts of `intervals` between `startAt` and `endAt`. */
 export const clipIntervals = (intervals, startAt, endAt) => {
   const clipped = [];

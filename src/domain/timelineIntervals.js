@@ -4,7 +4,7 @@
  */
 import { range } from 'd3-array';
 import { floorToMinute, MINUTE_MS, MINUTES_PER_HOUR } from './durations';
-import { invertIntervals } from './intervals';
+import { hasEqualBounds, invertIntervals } from './intervals';
 import {
   getMinuteOfDay,
   getMinuteRange,
@@ -17,7 +17,7 @@ const MIN_GAP_MS = 20 * MINUTE_MS;
 const TICK_SEARCH_STEP_MS = 30 * MINUTE_MS;
 
 const convertInterval = (interval, fromDay, toDay) => {
-  if (fromDay.startAt === toDay.startAt && fromDay.endAt === toDay.endAt) {
+  if (hasEqualBounds(fromDay, toDay)) {
     return interval;
   }
   const { startMinute, endMinute } = getMinuteRange(fromDay, interval);

@@ -17,7 +17,7 @@ import {
 
 const MIN_SEGMENT_HEIGHT = 2;
 const NOW_VIEWPORT_RATIO = 0.75;
-const FIRST_ENTRY_VIEWPORT_RATIO = 0.4;
+const FIRST_ENTRY_VIEWPORT_RATIO = 0.2;
 
 /**
  * @typedef {{ top: number, height: number }} Frame

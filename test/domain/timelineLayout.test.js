@@ -212,9 +212,7 @@ describe('getInitialScrollOffset', () => {
   it('shows the first entry that starts on a past day', () => {
     const layout = createLayout(entries);
 
-    expect(layout.blocks[1].top - getInitialScrollOffset(layout, 400)).toBe(
-      160,
-    );
+    expect(layout.blocks[1].top - getInitialScrollOffset(layout, 400)).toBe(80);
   });
 });
 

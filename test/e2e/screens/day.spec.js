@@ -25,7 +25,10 @@ test('an ordinary day', async ({ page }) => {
   await getButton(page, 'Previous day').click();
   await captureScreen(page, 'day-past');
 
-  await scrollToTop(page.getByRole('heading', { name: 'Reflections' }));
+  await scrollToTop(page.getByText('12:00', { exact: true }));
+  await captureScreen(page, 'day-pause');
+
+  await scrollToTop(page.getByText('24:00', { exact: true }));
   await captureScreen(page, 'day-totals');
 });
 
@@ -36,6 +39,10 @@ test('entry statuses', async ({ page }) => {
   await advanceClock(page, 200);
   await openToday(page);
   await captureScreen(page, 'day-auto-stopped');
+
+  // Entries that end after the earlier clock time are drawn as planned.
+  await advanceClock(page, -450);
+  await captureScreen(page, 'day-planned');
 
   await setServiceState(page, 'clock', { timeZone: 'Asia/Dubai' });
   await setServiceState(page, 'locale', { uses24HourClock: false });
@@ -66,6 +73,7 @@ for (const [name, nextDate] of [
     await openToday(page);
     await getButton(page, 'Previous day').click();
     await page.getByText(/^The clocks go/).waitFor();
+    await page.getByText('00:00', { exact: true }).scrollIntoViewIfNeeded();
     await captureScreen(page, `day-${name}`);
   });
 }

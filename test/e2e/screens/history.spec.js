@@ -17,9 +17,9 @@ test('History and Search with records', async ({ page }) => {
   await getButton(page, 'January 2027, choose a month').click();
   await captureScreen(page, 'history-month-picker');
 
-  await getControl(page, 'radio', 'November 2026').click();
+  await getControl(page, 'radio', 'October 2026').click();
   await page
-    .getByRole('button', { name: /^Monday 30 November/ })
+    .getByRole('button', { name: /^Saturday 31 October/ })
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'history-past-month');
 

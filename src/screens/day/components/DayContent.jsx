@@ -16,6 +16,9 @@ import ReflectionsCard from './ReflectionsCard';
 import TimelineCard from './TimelineCard';
 import ViewportIndicator from './ViewportIndicator';
 
+// The content scrolls behind the rounded corners of the overview card.
+const OVERVIEW_OVERLAP = 24;
+
 const DayContent = ({ dayRecords }) => {
   const bottomInset = useBottomInset();
   const { width: windowWidth } = useWindowDimensions();
@@ -35,8 +38,8 @@ const DayContent = ({ dayRecords }) => {
   });
 
   const handleLayout = ({ nativeEvent }) => {
-    const { width, height } = nativeEvent.layout;
-    setViewportWidth(width);
+    const height = nativeEvent.layout.height - OVERVIEW_OVERLAP - CARD_GAP;
+    setViewportWidth(nativeEvent.layout.width);
     viewportHeight.set(height);
 
     if (scrolledDateRef.current !== date) {
@@ -62,10 +65,13 @@ const DayContent = ({ dayRecords }) => {
         key={date}
         ref={scrollViewRef}
         showsVerticalScrollIndicator={false}
-        style={{ marginHorizontal: -SCREEN_GUTTER }}
+        style={{
+          marginTop: -OVERVIEW_OVERLAP,
+          marginHorizontal: -SCREEN_GUTTER,
+        }}
         contentContainerStyle={{
           gap: CARD_GAP,
-          paddingTop: CARD_GAP,
+          paddingTop: OVERVIEW_OVERLAP + CARD_GAP,
           paddingHorizontal: SCREEN_GUTTER,
           paddingBottom: bottomInset,
         }}

@@ -3,17 +3,17 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import DayBar from '../../../components/DayBar';
 import IconButton from '../../../components/IconButton';
 import { useDevice } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { DAY_MS } from '../../../domain/durations';
 import { addDays } from '../../../domain/localTime';
-import { formatDuration } from '../../../localization/formatDuration';
 import { getDayBarSegments } from '../../../utils/getDayBarSegments';
+import DayClockNotes from './DayClockNotes';
 import DayPartTotals from './DayPartTotals';
+
+const CARD_STYLE = { zIndex: 1, paddingTop: 4, paddingBottom: 12 };
 
 /** `children` are drawn over the 24-hour bar. */
 const DayOverviewCard = ({ dayModel: { day, slices, catalog }, children }) => {
@@ -21,13 +21,12 @@ const DayOverviewCard = ({ dayModel: { day, slices, catalog }, children }) => {
   const navigation = useNavigation();
   const theme = useTheme();
   const { todayDate } = useDevice();
-  const dayLengthMs = day.endAt - day.startAt;
 
   const handleMove = dayCount =>
     navigation.setParams({ date: addDays(day.date, dayCount) });
 
   return (
-    <Card style={{ paddingTop: 4, paddingBottom: 12 }}>
+    <Card style={[theme.elevations.floating, CARD_STYLE]}>
       <View className="-mx-3.5 flex-row items-center">
         <IconButton
           icon={faChevronLeft}
@@ -52,13 +51,7 @@ const DayOverviewCard = ({ dayModel: { day, slices, catalog }, children }) => {
         />
       </View>
       <DayPartTotals slices={slices} />
-      {dayLengthMs !== DAY_MS && (
-        <AppText variant="axis" tone="muted" className="mt-1.5 text-center">
-          {t(dayLengthMs < DAY_MS ? 'day.shortDay' : 'day.longDay', {
-            duration: formatDuration(dayLengthMs),
-          })}
-        </AppText>
-      )}
+      <DayClockNotes day={day} slices={slices} />
     </Card>
   );
 };

@@ -21,18 +21,14 @@ const EntryBlockLabel = ({ summary, note, frame }) => {
   const isNarrow = frame.width < MIN_REGULAR_WIDTH;
   const variant = isNarrow ? 'axis' : 'caption';
 
-  const getDetails = () => {
+  const listDetailLines = () => {
     if (frame.width < MIN_TIME_RANGE_WIDTH) {
       return [duration, ...statuses];
     }
     if (detailLineCount === 1) {
       return [joinDetails([duration, ...statuses, ...values, note])];
     }
-    return [
-      joinDetails([time, duration]),
-      joinDetails([...statuses, ...values]),
-      note,
-    ];
+    return [time, joinDetails([duration, ...statuses, ...values]), note];
   };
 
   return (
@@ -46,14 +42,13 @@ const EntryBlockLabel = ({ summary, note, frame }) => {
         </TimelineText>
         {isIncomplete && <IncompleteIcon />}
       </View>
-      {getDetails()
-        .filter(Boolean)
-        .slice(0, detailLineCount)
-        .map((line, index) => (
-          <TimelineText key={index} variant={variant} tone="secondary">
-            {line}
-          </TimelineText>
-        ))}
+      <TimelineText
+        variant={variant}
+        tone="secondary"
+        numberOfLines={detailLineCount}
+      >
+        {listDetailLines().filter(Boolean).join('\n')}
+      </TimelineText>
     </View>
   );
 };

@@ -27,7 +27,7 @@ const MonthPickerSheet = ({ selectedMonth, onSelect, onClose }) => {
       {monthsByYear.map(([year, months]) => (
         <ChipGroup key={year} label={year}>
           {months.map(month => (
-            <View key={month} className="min-w-[22.5%]">
+            <View key={month} className="min-w-[22.8%]">
               <Chip
                 title={formatDate(month, 'month')}
                 label={formatDate(month, 'monthYear')}
