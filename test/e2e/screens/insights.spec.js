@@ -16,6 +16,12 @@ import {
 
 const DEFAULT_CHART_TITLES = ['Hours logged', 'Moments', 'Focus time'];
 
+const CUSTOM_CHART_TITLES = [
+  'Coffee',
+  'Amount',
+  'Watering the greenhouse and raised beds!',
+];
+
 const selectRange = async (page, name) => {
   await getControl(page, 'radio', name).click();
   await getChart(page, 'Sleep').waitFor();
@@ -105,9 +111,13 @@ test('crowded custom charts', async ({ page }) => {
   await openApp(page, 'scenario=crowded&pro=1');
   await openTab(page, 'Insights');
   await getButton(page, 'Edit charts').click();
-  await scrollDownTo(page, getControl(page, 'switch', 'Podcast'));
-  await page.mouse.wheel(0, 600);
+  for (const title of CUSTOM_CHART_TITLES) {
+    await toggleChart(page, title);
+  }
   await captureScreen(page, 'insights-edit-crowded');
   await getControl(page, 'radio', 'Reorder').click();
   await captureScreen(page, 'insights-reorder');
+  await getButton(page, 'Back').click();
+  await scrollDownTo(page, getChart(page, CUSTOM_CHART_TITLES.at(-1)));
+  await captureScreen(page, 'insights-crowded');
 });

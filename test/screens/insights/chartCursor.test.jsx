@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { intersection } from 'd3-array';
 import { SAMPLE_CHART_PREFS } from '../../../dev/sampleData/sampleChartPrefs';
 import {
   dragOnChart,
@@ -27,6 +28,15 @@ it('starts on the latest bucket', async () => {
   await openInsights({ metricIds: ['hoursLogged'] });
 
   expect(listCursorTexts()).toEqual(['Today: 1h']);
+});
+
+it('re-renders every chart body when the plot width changes', async () => {
+  await openInsights();
+  const handlersBeforeLayout = listLayoutHandlers();
+
+  await layOutPlots();
+
+  expect(intersection(listLayoutHandlers(), handlersBeforeLayout).size).toBe(0);
 });
 
 it('re-renders no chart body during a drag', async () => {

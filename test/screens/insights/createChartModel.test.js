@@ -71,6 +71,16 @@ describe('units', () => {
   );
 });
 
+it.each([
+  ['focusTime', [0, 2 * HOUR_MS], '1h 59m'],
+  ['weight', [70, 72], '71.5 kg'],
+  ['temperature', [-12, 3], '-12°C'],
+])('reserves for %s %j the length of "%s"', (metricId, series, longestText) => {
+  expect(createModel(metricId, series).valueCharacterCount).toBe(
+    longestText.length,
+  );
+});
+
 describe('caption', () => {
   it('averages days without their gaps', () => {
     expect(createModel('moments', [3, null, 0]).caption).toBe('Average 1.5');

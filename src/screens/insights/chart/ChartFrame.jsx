@@ -4,24 +4,18 @@ import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import { getMetricTitle } from '../metricTitles';
 
-/**
- * The card and heading of a chart in any state. The title keeps to one line, so
- * that the width of `value` does not change the card's height during a drag.
- */
+/** The card and heading of a chart in any state. */
 const ChartFrame = ({ metric, caption, value, children }) => (
   <Card style={{ paddingTop: 12, paddingBottom: 12 }}>
     <View className="min-h-[46px] flex-row items-center gap-3">
       <IconTile icon={metric.icon} color={metric.color} />
       <View className="flex-1">
-        <View className="min-h-[28px] flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2">
           <AppText
             role="heading"
             variant="label"
             weight="bold"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.75}
-            className="flex-1"
+            className="flex-1 py-1"
           >
             {getMetricTitle(metric)}
           </AppText>

@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { extent, max } from 'd3-array';
 import { aggregateValues } from '../../../domain/metrics/aggregateValues';
 import {
   convertSeries,
@@ -20,6 +20,7 @@ import { createValueFormatters } from './createValueFormatters';
  * @property {string} caption
  * @property {string} description The text alternative.
  * @property {(value: number) => string} formatValue
+ * @property {number} valueCharacterCount The length of the longest value text.
  */
 
 /** One day is summarised as its own bucket would be, and more days by their mean. */
@@ -61,5 +62,6 @@ export const createChartModel = (chart, device, formatNumber) => {
       maximum: formatters.formatValue(maximum),
     }),
     formatValue: formatters.formatValue,
+    valueCharacterCount: max([minimum, maximum], formatters.countMaxCharacters),
   };
 };

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../domain/durations';
 import { formatDuration } from '../../../localization/formatDuration';
 import i18n from '../../../localization/i18n';
 
@@ -48,5 +49,15 @@ export const createValueFormatters = (metric, displayUnit, formatNumber) => {
       : formatNumber(value);
   };
 
-  return { formatValue, formatAverage, formatTick };
+  /** Returns the length of the longest text near `value`, such as "2h 59m" for 2h. */
+  const countMaxCharacters = value => {
+    if (displayUnit.name === 'duration') {
+      return formatValue(value - (value % HOUR_MS) + HOUR_MS - 1).length;
+    }
+    const { fractionDigits } = displayUnit;
+    const fractionLength = fractionDigits > 0 ? fractionDigits + 1 : 0;
+    return formatValue(value, 0).length + fractionLength;
+  };
+
+  return { formatValue, formatAverage, formatTick, countMaxCharacters };
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSetting } from '../../../hooks/useSettings';
 import WeatherCredit from '../../weather/components/WeatherCredit';
 import ChartMessageCard from '../chart/ChartMessageCard';
@@ -50,7 +51,9 @@ const ConfiguredWeatherChart = ({ metric, range, weatherConfig }) => {
         }
       }
     >
-      <WeatherCredit />
+      <View className="-mb-3">
+        <WeatherCredit />
+      </View>
     </SeriesCard>
   );
 };
