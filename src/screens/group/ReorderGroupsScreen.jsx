@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { moveGroup } from '../../commands/groupCommands';
 import AppText from '../../components/AppText';
 import DetailHeader from '../../components/DetailHeader';
@@ -13,15 +14,20 @@ import { useCommand } from '../../hooks/useCommand';
 import { useGetCatalogQuery } from '../../store/databaseApi';
 import { describeGroup } from './itemSummaries';
 
+// Below this width, a long word does not fit between the icon and the buttons.
+const MIN_WIDTH_WITH_ICONS = 360;
+
 const ReorderGroupsScreen = () => {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   const catalogQuery = useGetCatalogQuery();
   const runMoveGroup = useCommand(moveGroup);
 
   const renderRow = (group, index, groups) => (
     <ListRow
       key={group.id}
-      icon={GROUP_ICONS[group.icon]}
+      icon={hasIcons && GROUP_ICONS[group.icon]}
       color={group.color}
       title={group.name}
       subtitle={describeGroup(group)}

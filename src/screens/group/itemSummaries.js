@@ -4,8 +4,7 @@ import { MINUTE_MS } from '../../domain/durations';
 import { formatDuration } from '../../localization/formatDuration';
 import { formatFieldValue } from '../../localization/formatFieldValue';
 import i18n from '../../localization/i18n';
-
-const joinParts = parts => parts.filter(Boolean).join(' · ');
+import { joinDetails } from '../../localization/joinDetails';
 
 export const describeGroup = group =>
   i18n.t('groupEditor.activityCount', {
@@ -13,7 +12,7 @@ export const describeGroup = group =>
   });
 
 export const describeActivity = ({ mode, autoStopMinutes }) =>
-  joinParts([
+  joinDetails([
     i18n.t(`activityEditor.modes.${mode}`),
     autoStopMinutes !== null &&
       i18n.t('activityEditor.stopsAfter', {
@@ -42,7 +41,7 @@ const describeRange = (field, formatters) => {
 };
 
 export const describeField = (field, formatters) =>
-  joinParts([
+  joinDetails([
     field.kind === 'choice'
       ? field.options
           .filter(isActive)
@@ -59,7 +58,7 @@ export const describeQuickAction = (
   { activities, fields },
   formatters,
 ) =>
-  joinParts([
+  joinDetails([
     findById(activities, activityId).name,
     ...fields
       .filter(field => field.id in presetValues)
