@@ -8,3 +8,5 @@ export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 
 export const floorToMinute = timestampMs =>
   Math.floor(timestampMs / MINUTE_MS) * MINUTE_MS;
+
+export const ceilToSecond = timeMs => Math.ceil(timeMs / SECOND_MS) * SECOND_MS;

@@ -41,9 +41,6 @@ export const getRemainingMs = (session, now) =>
 export const getPhaseProgress = (session, now) =>
   1 - getRemainingMs(session, now) / (session.plannedSec * SECOND_MS);
 
-/** A countdown rounds up, so that it does not reach zero before its deadline. */
-export const ceilToSecond = timeMs => Math.ceil(timeMs / SECOND_MS) * SECOND_MS;
-
 /** @returns {FocusSession} */
 export const createFocusSession = (
   { settings, createId },

@@ -1,9 +1,5 @@
-import { MINUTE_MS } from '../domain/durations';
-import {
-  ceilToSecond,
-  getPhaseDeadline,
-  getRemainingMs,
-} from '../domain/focusPhases';
+import { ceilToSecond, MINUTE_MS } from '../domain/durations';
+import { getPhaseDeadline, getRemainingMs } from '../domain/focusPhases';
 import { getActiveMs, getAutoStopDeadline } from '../domain/timers';
 import {
   formatDuration,

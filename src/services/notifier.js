@@ -8,7 +8,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { THEME_COLORS } from '../constants/theme';
-import { ceilToSecond } from '../domain/focusPhases';
+import { ceilToSecond } from '../domain/durations';
 import i18n from '../localization/i18n';
 import { createAndroidPermission } from './androidPermission';
 

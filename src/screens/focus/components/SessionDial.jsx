@@ -1,12 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../context/DeviceContext';
-import { SECOND_MS } from '../../../domain/durations';
-import {
-  ceilToSecond,
-  getPhaseDeadline,
-  getRemainingMs,
-} from '../../../domain/focusPhases';
+import { ceilToSecond, SECOND_MS } from '../../../domain/durations';
+import { getPhaseDeadline, getRemainingMs } from '../../../domain/focusPhases';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { PHASE_COLORS } from '../phaseColors';
 import Dial from './Dial';
@@ -29,7 +25,9 @@ const SessionDial = ({ focusDay }) => {
     if (isPaused) {
       return t('focus.dial.paused');
     }
-    const key = nextBreak ? `focus.dial.next.${nextBreak.phase}` : 'focus.dial.breakEnd';
+    const key = nextBreak
+      ? `focus.dial.next.${nextBreak.phase}`
+      : 'focus.dial.breakEnd';
     return t(key, { time: formatTime(deadline) });
   };
 
