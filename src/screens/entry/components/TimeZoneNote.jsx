@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import { useDevice } from '../../../context/DeviceContext';
+import { getZoneCity } from '../../../localization/getZoneCity';
 
 /** Names `timeZone` if it is not the device's. */
 const TimeZoneNote = ({ timeZone }) => {
@@ -11,10 +12,9 @@ const TimeZoneNote = ({ timeZone }) => {
     return null;
   }
 
-  const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
   return (
     <AppText variant="caption" tone="muted" className="px-1">
-      {t('entry.timeZone', { city })}
+      {t('entry.timeZone', { city: getZoneCity(timeZone) })}
     </AppText>
   );
 };

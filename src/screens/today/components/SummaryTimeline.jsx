@@ -6,11 +6,8 @@ import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { getActivityWithGroup } from '../../../domain/catalog';
 import { isMomentSlice } from '../../../domain/dayTotals';
-import {
-  getLocalDay,
-  getMinuteOfDay,
-  getMinuteRange,
-} from '../../../domain/localTime';
+import { getLocalDay, getMinuteOfDay } from '../../../domain/localTime';
+import { getDayBarSegments } from '../../../utils/getDayBarSegments';
 import { getDayPercentage } from '../../../utils/getDayPercentage';
 
 const MomentMarker = memo(({ minuteOfDay, color }) => (
@@ -25,24 +22,17 @@ const MomentMarker = memo(({ minuteOfDay, color }) => (
 const SummaryTimeline = ({ date, slices, catalog, now }) => {
   const { clock } = useServices();
   const { timeZone } = useDevice();
-  const { getActivityColor } = useTheme();
+  const theme = useTheme();
   const nowMinute = getMinuteOfDay(getLocalDay(clock, timeZone, date), now);
 
   const getEntryColor = entry => {
     const { activity, group } = getActivityWithGroup(catalog, entry.activityId);
-    return getActivityColor(group, activity);
+    return theme.getActivityColor(group, activity);
   };
-
-  const segments = slices.flatMap(({ record, day, intervals }) =>
-    intervals.map(interval => ({
-      ...getMinuteRange(day, interval),
-      color: getEntryColor(record),
-    })),
-  );
 
   return (
     <View className="pt-3.5">
-      <DayBar segments={segments}>
+      <DayBar segments={getDayBarSegments(slices, catalog, theme)}>
         <View
           className="absolute -bottom-1 -top-1 -ml-px w-0.5 rounded-full bg-foreground"
           style={{ left: getDayPercentage(nowMinute) }}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { deleteEntry, logMoment } from '../../../commands/entryCommands';
+import { logMoment } from '../../../commands/entryCommands';
 import { runQuickAction } from '../../../commands/runQuickAction';
 import {
   pauseTimer,
@@ -9,17 +9,11 @@ import {
   startTimer,
   stopTimer,
   switchTimer,
-  undoStop,
 } from '../../../commands/timerCommands';
+import { undoLogResult } from '../../../commands/undoLogResult';
 import { useServices } from '../../../context/ServicesContext';
 import { executeCommand } from '../../../store/executeCommand';
 import { runWithErrorToast, showSuccessToast } from '../../../utils/toasts';
-
-/**
- * A TimerStop, or `{ entry }` for an entry that was just created.
- *
- * @typedef {TimerStop | { entry: Entry }} LogResult
- */
 
 /**
  * Returns Today's handlers as one stable object, so that memoised cards do not
@@ -66,11 +60,7 @@ export const useLoggingActions = setLogResult => {
       },
       undoLogResult: logResult =>
         runWithErrorToast(() =>
-          dispatch(
-            logResult.previousEntry
-              ? executeCommand(undoStop, logResult)
-              : executeCommand(deleteEntry, { entryId: logResult.entry.id }),
-          ),
+          dispatch(executeCommand(undoLogResult, logResult)),
         ),
     };
   }, [dispatch, haptics, setLogResult, t]);
