@@ -33,12 +33,10 @@ export const {
 } = databaseApi.injectEndpoints({
   endpoints: builder => ({
     getDayRecords: defineDatabaseQuery(builder, readDayRecords),
-    // The editor reads its initial values once, and never from the cache.
     getReflection: defineDatabaseQuery(
       builder,
       ({ transaction }, reflectionId) =>
         findReflection(transaction, reflectionId),
-      { providesTags: [], keepUnusedDataFor: 0 },
     ),
     searchRecords: builder.infiniteQuery({
       ...createDatabaseEndpoint((context, { queryArg, pageParam }) =>
