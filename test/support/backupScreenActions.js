@@ -1,7 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { PASSPHRASE, reduceScryptCost, setPickedFile } from './backupActions';
 import { BASIC_CATALOG, buildEntry, buildMoment } from './builders';
-import { openTab, pressButton, renderApp, typeText } from './renderApp';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  runStep,
+  typeText,
+} from './renderApp';
+
+/** Does not await the handler, so that a test can inspect a suspended operation. */
+const startOperation = name =>
+  runStep(() => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });
 
 export const openYourData = async () => {
   await openTab('Settings');
@@ -26,7 +38,7 @@ export const submitExportForm = async (
   await pressButton('Export a backup');
   await typeText('Passphrase', passphrase);
   await typeText('Repeat passphrase', confirmation);
-  await pressButton('Create backup');
+  await startOperation('Create backup');
 };
 
 export const chooseBackupFile = async (testContext, bytes, properties) => {
@@ -42,7 +54,7 @@ export const unlockBackup = async (passphrase = PASSPHRASE) => {
 export const addPhotosToForm = async ({ services }, images) => {
   services.imagePicker.state.images = images;
   await pressButton('Add a photo');
-  await pressButton('Choose from library');
+  await startOperation('Choose from library');
 };
 
 export const expectAlert = pattern =>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import Button from '../../../components/Button';
@@ -27,7 +27,8 @@ const UnlockForm = ({
     resolver: zodResolver(formSchema),
     defaultValues: { passphrase: initialPassphrase },
   });
-  const { errors, isDirty } = formState;
+  const isEdited =
+    useWatch({ control, name: 'passphrase' }) !== initialPassphrase;
   const handleUnlock = handleSubmit(({ passphrase }) => onSubmit(passphrase));
 
   return (
@@ -41,9 +42,9 @@ const UnlockForm = ({
           label={t('backup.passphrase')}
           hint={t('backup.import.passphraseHint')}
           error={
-            isPassphraseWrong && !isDirty
+            isPassphraseWrong && !isEdited
               ? t('errors.BAD_PASSPHRASE')
-              : errors.passphrase?.message
+              : formState.errors.passphrase?.message
           }
           returnKeyType="go"
           className="py-3.5"

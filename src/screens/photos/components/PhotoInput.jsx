@@ -30,28 +30,34 @@ const PhotoInput = ({ label, photoIds, onChange, error, children }) => {
       error={error}
       hint={isFull && t('photos.limitReached', { count: MAX_PHOTO_COUNT })}
     >
-      <View className="flex-row gap-2">
-        {children && <View className="flex-1">{children}</View>}
-        <Touchable
-          label={children ? t('photos.add') : t('photos.addTo', { label })}
-          disabled={isFull}
-          className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-2xl bg-surfaceVariant ${children ? 'max-h-[78px] w-[76px]' : 'flex-1 px-4'}`}
-          onPress={() => setIsAdding(true)}
-        >
-          <Icon icon={faCamera} size={20} color={colors.foregroundSecondary} />
-          {!children && (
-            <AppText variant="label" tone="secondary" className="shrink">
-              {t('photos.add')}
-            </AppText>
-          )}
-        </Touchable>
+      <View className="gap-3">
+        <View className="flex-row gap-2">
+          {children && <View className="flex-1">{children}</View>}
+          <Touchable
+            label={children ? t('photos.add') : t('photos.addTo', { label })}
+            disabled={isFull}
+            className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-2xl bg-surfaceVariant ${children ? 'max-h-[78px] w-[76px]' : 'flex-1 px-4'}`}
+            onPress={() => setIsAdding(true)}
+          >
+            <Icon
+              icon={faCamera}
+              size={20}
+              color={colors.foregroundSecondary}
+            />
+            {!children && (
+              <AppText variant="label" tone="secondary" className="shrink">
+                {t('photos.add')}
+              </AppText>
+            )}
+          </Touchable>
+        </View>
+        <PhotoStrip
+          photoIds={photoIds}
+          onRemove={removedId =>
+            onChange(photoIds.filter(id => id !== removedId))
+          }
+        />
       </View>
-      <PhotoStrip
-        photoIds={photoIds}
-        onRemove={removedId =>
-          onChange(photoIds.filter(id => id !== removedId))
-        }
-      />
       {isAdding && (
         <AddPhotoSheet
           maxCount={remainingCount}

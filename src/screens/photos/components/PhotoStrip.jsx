@@ -12,7 +12,7 @@ const PhotoStrip = ({ photoIds, onRemove }) => {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="-mr-2 -mt-2 flex-row flex-wrap">
       {photoIds.map((photoId, index) => (
         <PhotoThumbnail
           key={photoId}

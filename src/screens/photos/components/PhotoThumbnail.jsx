@@ -6,16 +6,19 @@ import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import PhotoImage from './PhotoImage';
 
-/** `position` starts at 1. The remove button appears with `onRemove`. */
+/**
+ * `position` starts at 1. With `onRemove` the thumbnail is larger, so that the touch
+ * target of the remove button stays clear of its centre.
+ */
 const PhotoThumbnail = ({ photoId, position, onOpen, onRemove }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
-    <View className={onRemove ? 'pr-1.5 pt-1.5' : ''}>
+    <View className={`pr-2 pt-2 ${onRemove ? 'w-1/3 max-w-[132px]' : 'w-20'}`}>
       <Touchable
         label={t('photos.view', { position })}
-        className="h-20 w-20 overflow-hidden rounded-2xl bg-surfaceVariant"
+        className="aspect-square w-full overflow-hidden rounded-2xl bg-surfaceVariant"
         onPress={onOpen}
       >
         <PhotoImage photoId={photoId} variant="thumbnail" />
