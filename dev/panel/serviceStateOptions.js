@@ -2,6 +2,7 @@ const getNamedOptions = (...values) =>
   Object.fromEntries(values.map(value => [value, value]));
 
 const PERMISSION_OPTIONS = getNamedOptions('undetermined', 'granted', 'denied');
+const CONNECTION_OPTIONS = getNamedOptions('available', 'slow', 'unreachable');
 
 /** Each control sets `services[serviceName].state[property]` to one of `options`. */
 export const SERVICE_STATE_CONTROLS = {
@@ -40,7 +41,7 @@ export const SERVICE_STATE_CONTROLS = {
       options: PERMISSION_OPTIONS,
     },
   ],
-  Outcomes: [
+  Store: [
     {
       title: 'Pro',
       serviceName: 'purchaseStore',
@@ -48,10 +49,30 @@ export const SERVICE_STATE_CONTROLS = {
       options: getNamedOptions('notOwned', 'pending', 'owned'),
     },
     {
+      title: 'Connection',
+      serviceName: 'purchaseStore',
+      property: 'connection',
+      options: CONNECTION_OPTIONS,
+    },
+    {
+      title: 'Dialog outcome',
+      serviceName: 'purchaseStore',
+      property: 'dialogOutcome',
+      options: getNamedOptions('owned', 'pending', 'cancelled', 'failed'),
+    },
+    {
+      title: 'Pending purchases',
+      serviceName: 'purchaseStore',
+      property: 'listsPending',
+      options: { 'listed (Android)': true, 'unlisted (iOS)': false },
+    },
+  ],
+  Outcomes: [
+    {
       title: 'Weather',
       serviceName: 'weatherSource',
       property: 'outcome',
-      options: getNamedOptions('available', 'slow', 'unreachable'),
+      options: CONNECTION_OPTIONS,
     },
     {
       title: 'Authentication',

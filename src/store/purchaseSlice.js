@@ -1,32 +1,45 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { NO_PURCHASE } from '../domain/purchase';
 
-const STORAGE_KEY = 'purchase';
-const NO_PURCHASE = {
-  proUnlocked: false,
-  transactionId: null,
-  verifiedAt: null,
+export const PURCHASE_STORAGE_KEY = 'purchase';
+
+// Only `record` is stored. Sequence numbers order answers that arrive out of order.
+const INITIAL_STATE = {
+  record: NO_PURCHASE,
+  activeMethodName: null,
+  lastSequenceNumber: 0,
+  minSequenceNumber: 0,
 };
 
 export const purchaseSlice = createSlice({
   name: 'purchase',
-  initialState: NO_PURCHASE,
-  reducers: { purchaseChanged: (_purchase, action) => action.payload },
+  initialState: INITIAL_STATE,
+  reducers: {
+    sequenceNumberIssued: state => {
+      state.lastSequenceNumber += 1;
+    },
+    answerAccepted: (state, { payload: { record, sequenceNumber } }) => {
+      state.record = record;
+      state.minSequenceNumber = sequenceNumber;
+    },
+    activeMethodChanged: (state, { payload: methodName }) => {
+      state.activeMethodName = methodName;
+    },
+    // Storage closes next, so no outstanding answer may be written to it.
+    subscriptionEnded: state => {
+      state.minSequenceNumber = Infinity;
+    },
+  },
 });
 
-export const selectProUnlocked = state => state.purchase.proUnlocked;
+export const selectProUnlocked = state => state.purchase.record.proUnlocked;
 
-export const readStoredPurchase = keyValueStorage =>
-  keyValueStorage.getItem(STORAGE_KEY) ?? NO_PURCHASE;
+export const selectLockReason = state => state.purchase.record.lockReason;
 
-export const verifyOwnership =
-  () =>
-  async (dispatch, _getState, { clock, keyValueStorage, purchaseStore }) => {
-    const { status, transactionId } = await purchaseStore.isOwned();
-    const purchase = {
-      proUnlocked: status === 'owned',
-      transactionId,
-      verifiedAt: clock.getCurrentTime(),
-    };
-    keyValueStorage.setItem(STORAGE_KEY, purchase);
-    dispatch(purchaseSlice.actions.purchaseChanged(purchase));
-  };
+/** Returns 'buy' or 'restore' while the user waits for that call, or null. */
+export const selectActiveMethodName = state => state.purchase.activeMethodName;
+
+export const readStoredPurchase = keyValueStorage => ({
+  ...INITIAL_STATE,
+  record: keyValueStorage.getItem(PURCHASE_STORAGE_KEY) ?? NO_PURCHASE,
+});

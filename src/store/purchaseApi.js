@@ -1,0 +1,9 @@
+import { defineExternalQuery, externalApi } from './externalApi';
+
+export const { useGetProductQuery } = externalApi.injectEndpoints({
+  endpoints: builder => ({
+    getProduct: defineExternalQuery(builder, ({ purchaseStore }) =>
+      purchaseStore.getProduct(),
+    ),
+  }),
+});
