@@ -12,12 +12,8 @@ import IncompleteEntriesCard from './IncompleteEntriesCard';
 import SummaryCard from './SummaryCard';
 import TimerCard from './TimerCard';
 
-const TodayFooter = memo(({ onEntryLogged }) => (
-  <>
-    <CalendarSection onEntryLogged={onEntryLogged} />
-    <BackupReminder />
-  </>
-));
+const MemoizedBackupReminder = memo(BackupReminder);
+const MemoizedCalendarSection = memo(CalendarSection);
 
 const TodayContent = ({ today, actions }) => {
   const { catalog, openEntries } = today;
@@ -38,6 +34,7 @@ const TodayContent = ({ today, actions }) => {
           </CardTransition>
         ))}
         <IncompleteEntriesCard slices={slices} catalog={catalog} />
+        <MemoizedBackupReminder />
         {groups.map(group => (
           <CardTransition key={group.id}>
             <GroupCard
@@ -50,7 +47,7 @@ const TodayContent = ({ today, actions }) => {
         ))}
       </LayoutAnimationConfig>
       {groups.length > 0 ? (
-        <TodayFooter onEntryLogged={actions.showEntry} />
+        <MemoizedCalendarSection onEntryLogged={actions.showEntry} />
       ) : (
         <FirstGroupPrompt />
       )}
