@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+import { JPEG_WITH_LOCATION } from '../../support/jpegFixtures';
+import {
+  chooseFiles,
+  openYourDataRow,
+  readDownload,
+  submitExportForm,
+} from '../support/fileActions';
+import { getButton, openApp, openTab, test } from '../support/fixtures';
+
+test('the free features make no request outside their own origin', async ({
+  page,
+  baseURL,
+}) => {
+  const requestedOrigins = new Set();
+  page.on('request', request =>
+    requestedOrigins.add(new URL(request.url()).origin),
+  );
+
+  await openApp(page, 'scenario=fresh');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
+  for (const name of ['Health', 'Calendar', 'Location', 'Notifications']) {
+    await getButton(page, `Allow ${name}`).click();
+  }
+  await getButton(page, 'Get started').click();
+
+  await getButton(page, /Food and drink/).click();
+  await getButton(page, 'Log Coffee').click();
+  await getButton(page, 'Add a photo').click();
+  await chooseFiles(page, 'Choose from library', {
+    'home.jpg': JPEG_WITH_LOCATION,
+  });
+  await getButton(page, 'View photo 1').waitFor();
+  await getButton(page, 'Save').click();
+
+  await openTab(page, 'Focus');
+  await getButton(page, 'Start focus').click();
+  await openTab(page, 'History');
+  await getButton(page, 'Search').click();
+  await page.locator('input').fill('coffee');
+  await getButton(page, /^Coffee/).waitFor();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Insights');
+  await openYourDataRow(page, 'Export a backup');
+  await readDownload(page, () => submitExportForm(page));
+  await getButton(page, 'Done').click();
+
+  expect([...requestedOrigins]).toEqual([baseURL]);
+  // The preview's weather source is a fake, so its calls appear only in the log.
+  await expect(getButton(page, 'Nothing this week')).toBeVisible();
+});
