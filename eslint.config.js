@@ -134,10 +134,10 @@ module.exports = [
       ],
       'no-restricted-imports': [
         'error',
-        ...['@fortawesome/free-solid-svg-icons', 'date-fns'].map(name => ({
-          name,
+        {
+          name: '@fortawesome/free-solid-svg-icons',
           message: 'Metro does not tree-shake. Import by path.',
-        })),
+        },
       ],
       'no-restricted-properties': [
         'error',

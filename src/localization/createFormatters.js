@@ -1,5 +1,3 @@
-import { UTCDate } from '@date-fns/utc/date';
-import { format } from 'date-fns/format';
 import {
   DAY_MS,
   HOURS_PER_DAY,
@@ -14,28 +12,48 @@ const HOURS_PER_HALF_DAY = 12;
 const MONTH_FIRST_COUNTRY_CODES = ['US', 'CA', 'PH'];
 
 const DAY_FIRST_PATTERNS = {
-  full: 'EEEE d MMMM',
-  fullWithYear: 'EEEE d MMMM yyyy',
-  medium: 'EEE d MMMM',
-  mediumWithYear: 'EEE d MMM yyyy',
-  dayMonth: 'd MMMM',
-  short: 'd MMM',
-  shortWithYear: 'd MMM yyyy',
-  monthYear: 'MMMM yyyy',
-  month: 'MMM',
-  weekday: 'EEE',
-  weekdayInitial: 'EEEEE',
+  full: 'weekday day month',
+  fullWithYear: 'weekday day month year',
+  medium: 'shortWeekday day month',
+  mediumWithYear: 'shortWeekday day shortMonth year',
+  dayMonth: 'day month',
+  short: 'day shortMonth',
+  shortWithYear: 'day shortMonth year',
+  monthYear: 'month year',
+  month: 'shortMonth',
+  weekday: 'shortWeekday',
+  weekdayInitial: 'weekdayInitial',
 };
 
 const MONTH_FIRST_PATTERNS = {
   ...DAY_FIRST_PATTERNS,
-  full: 'EEEE, MMMM d',
-  fullWithYear: 'EEEE, MMMM d, yyyy',
-  medium: 'EEE, MMMM d',
-  mediumWithYear: 'EEE, MMM d, yyyy',
-  dayMonth: 'MMMM d',
-  short: 'MMM d',
-  shortWithYear: 'MMM d, yyyy',
+  full: 'weekday, month day',
+  fullWithYear: 'weekday, month day, year',
+  medium: 'shortWeekday, month day',
+  mediumWithYear: 'shortWeekday, shortMonth day, year',
+  dayMonth: 'month day',
+  short: 'shortMonth day',
+  shortWithYear: 'shortMonth day, year',
+};
+
+const WEEKDAY_NAMES = i18n.t('time.weekdays', { returnObjects: true });
+const MONTH_NAMES = i18n.t('time.months', { returnObjects: true });
+const ABBREVIATION_LENGTH = 3;
+
+const getDateParts = date => {
+  const utcDate = new Date(parseDate(date));
+  const weekday = WEEKDAY_NAMES[utcDate.getUTCDay()];
+  const month = MONTH_NAMES[utcDate.getUTCMonth()];
+
+  return {
+    weekday,
+    shortWeekday: weekday.slice(0, ABBREVIATION_LENGTH),
+    weekdayInitial: weekday[0],
+    day: utcDate.getUTCDate(),
+    month,
+    shortMonth: month.slice(0, ABBREVIATION_LENGTH),
+    year: utcDate.getUTCFullYear(),
+  };
 };
 
 const getYear = date => date.split('-')[0];
@@ -67,8 +85,10 @@ export const createFormatters = (clock, device) => {
     : DAY_FIRST_PATTERNS;
 
   /** `style` is a key of DAY_FIRST_PATTERNS. */
-  const formatDate = (date, style) =>
-    format(new UTCDate(parseDate(date)), datePatterns[style]);
+  const formatDate = (date, style) => {
+    const parts = getDateParts(date);
+    return datePatterns[style].replace(/\w+/g, partName => parts[partName]);
+  };
 
   /** Adds the year to 'full', 'medium' or 'short' outside the current year. */
   const formatDay = (date, style) =>

@@ -39,7 +39,7 @@ test('settings, permissions, disclaimer and licences', async ({ page }) => {
   await captureScreen(page, 'settings-about');
   await getButton(page, 'Licences').click();
   await captureScreen(page, 'settings-licences');
-  await getButton(page, '@date-fns/utc').click();
+  await getButton(page, '@babel/runtime').click();
   await captureScreen(page, 'settings-licence-text');
 });
 
