@@ -27,5 +27,10 @@ export const createPreviewControls = services => {
       offsetMs: services.clock.state.offsetMs + minuteCount * MINUTE_MS,
     });
 
+  // A store account outlives the page, so a purchase is restored on reload too.
+  services.purchaseStore.state.subscribeToPurchases(ownership =>
+    setServiceState('purchaseStore', { ownership }),
+  );
+
   return { services, restoreServiceStates, setServiceState, advanceClock };
 };

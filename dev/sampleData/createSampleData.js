@@ -13,7 +13,7 @@ import {
   createFocusSessions,
   createReflections,
 } from './createDayRecords';
-import { createSampleCatalog } from './sampleCatalog';
+import { AUTO_STOP_MINUTES, createSampleCatalog } from './sampleCatalog';
 import { SAMPLE_CHART_PREFS } from './sampleChartPrefs';
 import {
   FILLER_ITEMS,
@@ -81,6 +81,7 @@ const createItemEntry = (generator, day, item) => {
     endAt: isRunning ? null : endAt,
     pauses: item.hasPause && pause.endAt < now ? [pause] : [],
     timeZone,
+    autoStopMinutes: AUTO_STOP_MINUTES[item.activityId] ?? null,
     values: createValues(generator, item, minutes),
     note: hasNote ? notes[Math.floor(random() * notes.length)] : '',
     updatedAt: isRunning ? startAt : endAt,

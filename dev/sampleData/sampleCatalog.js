@@ -44,7 +44,7 @@ const GROUP_DEFINITIONS = [
   },
 ];
 
-const AUTO_STOP_MINUTES = { 'Deep work': 180, Run: 120 };
+export const AUTO_STOP_MINUTES = { 'deep-work': 180, run: 120 };
 
 /** Sample ids are their names in kebab case, such as 'deep-work'. */
 const getId = name => name.toLowerCase().replaceAll(/\W+/g, '-');
@@ -76,7 +76,7 @@ export const createSampleCatalog = (extraDefinitions = []) => {
             name,
             mode,
             sortOrder,
-            autoStopMinutes: AUTO_STOP_MINUTES[name] ?? null,
+            autoStopMinutes: AUTO_STOP_MINUTES[getId(name)] ?? null,
           }),
         ),
     ),

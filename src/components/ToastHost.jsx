@@ -1,5 +1,6 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -10,9 +11,15 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
+const TOAST_ICONS = {
+  success: { icon: faCircleCheck, colorName: 'primary' },
+  info: { icon: faCircleInfo, colorName: 'foregroundSecondary' },
+  error: { icon: faCircleExclamation, colorName: 'error' },
+};
+
 const ToastCard = ({ type, text1: message, props: { actions } }) => {
   const { colors, elevations } = useTheme();
-  const isError = type === 'error';
+  const { icon, colorName } = TOAST_ICONS[type];
 
   const handleAction = action => {
     Toast.hide();
@@ -24,11 +31,7 @@ const ToastCard = ({ type, text1: message, props: { actions } }) => {
       className="mx-4 min-h-[54px] flex-row items-center self-stretch rounded-3xl bg-surface pl-4 pr-1"
       style={elevations.floating}
     >
-      <Icon
-        icon={isError ? faCircleExclamation : faCircleCheck}
-        size={18}
-        color={isError ? colors.error : colors.primary}
-      />
+      <Icon icon={icon} size={18} color={colors[colorName]} />
       <AppText role="alert" variant="label" className="flex-1 p-3">
         {message}
       </AppText>
@@ -48,7 +51,11 @@ const ToastCard = ({ type, text1: message, props: { actions } }) => {
 // The library keeps a hidden toast mounted, where a screen reader would find it.
 const renderToast = toast => toast.isVisible && <ToastCard {...toast} />;
 
-const TOAST_CONFIG = { success: renderToast, error: renderToast };
+const TOAST_CONFIG = {
+  success: renderToast,
+  info: renderToast,
+  error: renderToast,
+};
 
 const ToastHost = () => {
   const { top } = useSafeAreaInsets();

@@ -19,6 +19,9 @@ const showToast = ({ type, position, message, actions }) => {
 export const showSuccessToast = (message, actions = []) =>
   showToast({ type: 'success', position: 'bottom', message, actions });
 
+export const showInfoToast = message =>
+  showToast({ type: 'info', position: 'top', message, actions: [] });
+
 /** Shown at the top, so that it does not cover the button that retries. */
 export const showErrorToast = error =>
   showToast({

@@ -5,6 +5,7 @@ import Touchable from '../../components/Touchable';
 import { TAB_BAR_HEIGHT } from '../../constants/layout';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import TabBarBackdrop from './TabBarBackdrop';
 
 const FloatingTabBar = ({ state, descriptors, navigation }) => {
   const { colors, elevations } = useTheme();
@@ -17,42 +18,45 @@ const FloatingTabBar = ({ state, descriptors, navigation }) => {
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute left-4 right-4 flex-row rounded-full bg-surface p-1.5"
-      style={[
-        elevations.floating,
-        { bottom: bottomInset, height: TAB_BAR_HEIGHT },
-      ]}
-    >
-      {state.routes.map((route, index) => {
-        const { title, icon } = descriptors[route.key].options;
-        const isSelected = index === state.index;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={title}
-            aria-selected={isSelected}
-            className={`flex-1 items-center justify-center gap-1 rounded-[27px] ${isSelected ? 'bg-primaryContainer' : 'bg-surface'}`}
-            onPress={() => navigation.navigate(route.name)}
-          >
-            <Icon
-              icon={icon}
-              size={19}
-              color={isSelected ? colors.primary : colors.foregroundMuted}
-            />
-            <AppText
-              variant="axis"
-              weight={isSelected ? 'bold' : 'semibold'}
-              tone={isSelected ? 'primary' : 'muted'}
+    <>
+      <TabBarBackdrop height={bottomInset + TAB_BAR_HEIGHT} />
+      <View
+        role="tablist"
+        className="absolute left-4 right-4 flex-row rounded-full bg-surface p-1.5"
+        style={[
+          elevations.floating,
+          { bottom: bottomInset, height: TAB_BAR_HEIGHT },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const { title, icon } = descriptors[route.key].options;
+          const isSelected = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={title}
+              aria-selected={isSelected}
+              className={`flex-1 items-center justify-center gap-1 rounded-[27px] ${isSelected ? 'bg-primaryContainer' : 'bg-surface'}`}
+              onPress={() => navigation.navigate(route.name)}
             >
-              {title}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon
+                icon={icon}
+                size={19}
+                color={isSelected ? colors.primary : colors.foregroundMuted}
+              />
+              <AppText
+                variant="axis"
+                weight={isSelected ? 'bold' : 'semibold'}
+                tone={isSelected ? 'primary' : 'muted'}
+              >
+                {title}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 };
 
