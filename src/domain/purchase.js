@@ -53,3 +53,8 @@ export const getNextPurchase = (purchase, { methodName, ownership }, now) => {
   }
   return { ...verifiedPurchase, ...getNotOwnedProperties(purchase, now) };
 };
+
+export const hasSameOwnership = (purchase, otherPurchase) =>
+  Object.keys(NO_PURCHASE)
+    .filter(key => key !== 'verifiedAt')
+    .every(key => purchase[key] === otherPurchase[key]);

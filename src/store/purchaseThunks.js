@@ -1,4 +1,4 @@
-import { getNextPurchase } from '../domain/purchase';
+import { getNextPurchase, hasSameOwnership } from '../domain/purchase';
 import {
   PURCHASE_STORAGE_KEY,
   purchaseSlice,
@@ -28,6 +28,14 @@ const applyAnswer =
     const now = clock.getCurrentTime();
     const record = getNextPurchase(purchase.record, answer, now);
     dispatch(answerAccepted({ record, sequenceNumber }));
+
+    // Each foreground event verifies, and usually has no change to write.
+    if (
+      answer.methodName === 'isOwned' &&
+      hasSameOwnership(purchase.record, record)
+    ) {
+      return;
+    }
     // A full disk must not report a paid purchase as failed.
     runInBackground('savePurchase', savePurchase(keyValueStorage, record));
   };

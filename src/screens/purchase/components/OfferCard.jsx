@@ -13,8 +13,8 @@ const OfferCard = () => {
   const { isBuying, isRestoring, handleRestore } = usePurchaseActions();
 
   return (
-    <Card className="gap-1" style={{ paddingBottom: 4 }}>
-      <View className="flex-row items-center gap-3">
+    <Card style={{ padding: 4 }}>
+      <View className="flex-row items-center gap-3 rounded-[20px] bg-primaryContainer px-3 py-2.5">
         <RingIllustration size={52} />
         <View className="flex-1">
           <AppText role="heading" variant="headline">
@@ -25,22 +25,24 @@ const OfferCard = () => {
           </AppText>
         </View>
       </View>
-      <OfferNotice
-        fallback={
-          <AppText tone="secondary" className="py-2">
-            {t('purchase.summary')}
-          </AppText>
-        }
-      />
-      <BuyButton />
-      <Button
-        title={t(isRestoring ? 'purchase.restoring' : 'purchase.restore')}
-        variant="text"
-        size="small"
-        isBusy={isRestoring}
-        disabled={isBuying}
-        onPress={handleRestore}
-      />
+      <View className="gap-1 px-3 pt-0.5">
+        <OfferNotice
+          fallback={
+            <AppText tone="secondary" className="py-2">
+              {t('purchase.summary')}
+            </AppText>
+          }
+        />
+        <BuyButton />
+        <Button
+          title={t(isRestoring ? 'purchase.restoring' : 'purchase.restore')}
+          variant="text"
+          size="small"
+          isBusy={isRestoring}
+          disabled={isBuying}
+          onPress={handleRestore}
+        />
+      </View>
     </Card>
   );
 };

@@ -3,7 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../../context/ServicesContext';
 import { selectActiveMethodName } from '../../../store/purchaseSlice';
 import { buyPro, restorePro } from '../../../store/purchaseThunks';
-import { runWithErrorToast, showSuccessToast } from '../../../utils/toasts';
+import {
+  runWithErrorToast,
+  showInfoToast,
+  showSuccessToast,
+} from '../../../utils/toasts';
 
 /** Returns the handlers of Buy and Restore, which show each outcome as a toast. */
 export const usePurchaseActions = () => {
@@ -16,16 +20,20 @@ export const usePurchaseActions = () => {
     const { value: status } = await runWithErrorToast(() => dispatch(thunk));
     if (status === 'owned') {
       haptics.playSuccess();
-    }
-    if (status) {
-      showSuccessToast(t(`${outcomesKey}.${status}`));
+      showSuccessToast(t(`${outcomesKey}.owned`));
+    } else if (status) {
+      showInfoToast(t(`${outcomesKey}.${status}`));
     }
   };
 
   return {
     isBuying: activeMethodName === 'buy',
     isRestoring: activeMethodName === 'restore',
-    handleBuy: () => runRequest(buyPro(), 'purchase.buyOutcomes'),
-    handleRestore: () => runRequest(restorePro(), 'purchase.restoreOutcomes'),
+    handleBuy: () => {
+      runRequest(buyPro(), 'purchase.buyOutcomes');
+    },
+    handleRestore: () => {
+      runRequest(restorePro(), 'purchase.restoreOutcomes');
+    },
   };
 };
