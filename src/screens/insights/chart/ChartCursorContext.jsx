@@ -5,7 +5,7 @@ import { createTimeAxis } from './createTimeAxis';
 import { useCurrentHour } from '../hooks/useCurrentHour';
 
 const ChartCursorContext = createContext(null);
-const CursorIndexContext = createContext(null);
+const SelectedBucketContext = createContext(null);
 
 // A position is a fraction of the time axis, so it stays valid in another range.
 export const END_POSITION = 1;
@@ -58,13 +58,17 @@ export const ChartCursorProvider = ({
     [timeAxis, lastIndex, plotWidth, sharedPosition],
   );
 
+  const index = getCursorIndex(position, bucketCount, lastIndex);
+  const selectedBucket = useMemo(
+    () => ({ index, label: timeAxis.formatBucket(index) }),
+    [index, timeAxis],
+  );
+
   return (
     <ChartCursorContext value={cursor}>
-      <CursorIndexContext
-        value={getCursorIndex(position, bucketCount, lastIndex)}
-      >
+      <SelectedBucketContext value={selectedBucket}>
         {children}
-      </CursorIndexContext>
+      </SelectedBucketContext>
     </ChartCursorContext>
   );
 };
@@ -72,5 +76,5 @@ export const ChartCursorProvider = ({
 /** The result does not change during a drag. */
 export const useChartCursor = () => useContext(ChartCursorContext);
 
-/** Re-renders the caller each time the cursor enters another bucket. */
-export const useCursorIndex = () => useContext(CursorIndexContext);
+/** Returns `{ index, label }`, and re-renders the caller on each cursor step. */
+export const useSelectedBucket = () => useContext(SelectedBucketContext);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useChartCursor, useCursorIndex } from './ChartCursorContext';
+import { useChartCursor, useSelectedBucket } from './ChartCursorContext';
 
 const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
 const ACTIONS = Object.keys(STEPS_BY_ACTION).map(name => ({ name }));
@@ -9,7 +9,7 @@ const ACTIONS = Object.keys(STEPS_BY_ACTION).map(name => ({ name }));
 const CursorSlider = ({ model, children }) => {
   const { t } = useTranslation();
   const { timeAxis, lastIndex, moveCursor } = useChartCursor();
-  const index = useCursorIndex();
+  const { index, label } = useSelectedBucket();
   const value = model.series[index];
 
   const handleAction = ({ nativeEvent }) => {
@@ -28,7 +28,7 @@ const CursorSlider = ({ model, children }) => {
       aria-valuemax={lastIndex}
       aria-valuenow={index}
       aria-valuetext={t('insights.cursorValue', {
-        time: timeAxis.formatBucket(index),
+        time: label,
         value: value === null ? t('insights.noData') : model.formatValue(value),
       })}
       onAccessibilityAction={handleAction}

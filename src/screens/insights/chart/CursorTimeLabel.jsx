@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import { useChartCursor, useCursorIndex } from './ChartCursorContext';
+import { useSelectedBucket } from './ChartCursorContext';
 
 /** Names the day or the hour that every chart's value belongs to. */
 const CursorTimeLabel = () => {
-  const { timeAxis } = useChartCursor();
-  const index = useCursorIndex();
+  const { label } = useSelectedBucket();
 
   return (
     <View className="shrink rounded-full bg-foreground px-3.5 py-1">
@@ -17,7 +16,7 @@ const CursorTimeLabel = () => {
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
       >
-        {timeAxis.formatBucket(index)}
+        {label}
       </AppText>
     </View>
   );

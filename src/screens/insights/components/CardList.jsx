@@ -6,6 +6,9 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 // By default the list scrolls after a reorder, to keep its first item in view.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
 
+// Each mounted chart updates its value during a drag, also outside the viewport.
+const DRAW_DISTANCE = 120;
+
 const getItemKey = item => item.id;
 
 /** A virtualised list of cards, for a Screen that does not scroll. Items have an `id`. */
@@ -16,6 +19,7 @@ const CardList = ({ hasTabBar = false, renderCard, ...listProps }) => (
       <View style={{ paddingBottom: CARD_GAP }}>{renderCard(item, index)}</View>
     )}
     maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+    drawDistance={DRAW_DISTANCE}
     showsVerticalScrollIndicator={false}
     contentContainerStyle={{
       paddingTop: 4,
