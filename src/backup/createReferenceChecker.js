@@ -45,11 +45,13 @@ export const createReferenceChecker = clock => {
     timeZones.add(timeZone);
   };
 
-  // Screens look values up by field, so a value without a field is never read.
-  const checkValues = values => {
+  const checkValues = (values, groupId) => {
     for (const [fieldId, value] of Object.entries(values)) {
       const field = fields.get(fieldId);
-      if (field && !VALUE_PREDICATES[field.kind](value, field)) {
+      if (field?.groupId !== groupId) {
+        throw createDamageError(`Group ${groupId} has no field ${fieldId}`);
+      }
+      if (!VALUE_PREDICATES[field.kind](value, field)) {
         throw createDamageError(
           `A value of ${field.kind} field ${fieldId} is invalid`,
         );
@@ -76,12 +78,12 @@ export const createReferenceChecker = clock => {
         activities.get(activityId)?.groupId === groupId,
         `The activity of quick action ${id} is not in group ${groupId}`,
       );
-      checkValues(presetValues);
+      checkValues(presetValues, groupId);
     },
     entries: entry => {
       assertExists(activities, entry.activityId, 'activityId');
       checkTimeZone(entry);
-      checkValues(entry.values);
+      checkValues(entry.values, activities.get(entry.activityId).groupId);
       unseenEntryIds.delete(entry.id);
     },
     focusSessions: session => {

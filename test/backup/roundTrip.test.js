@@ -1,15 +1,18 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
+import { createCrowdedData } from '../../dev/sampleData/createCrowdedData';
+import { createSampleData } from '../../dev/sampleData/createSampleData';
 import { deleteEntryRow } from '../../src/database/entryRepository';
 import { replaceReflectionPhotos } from '../../src/database/photoRepository';
 import { upsertReflections } from '../../src/database/reflectionRepository';
+import { createFakeClock } from '../fakes/fakeClock';
 import {
   createBackupContext,
   exportBackup,
   importFile,
   readPortableData,
 } from '../support/backupActions';
-import { BASIC_CATALOG, buildEntry } from '../support/builders';
+import { BASIC_CATALOG, buildEntry, parseTime } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
 import { BASELINE_JPEG } from '../support/jpegFixtures';
 import { attachPhotos, pickPhotos } from '../support/photoActions';
@@ -72,6 +75,19 @@ describe('export followed by import', () => {
     expect(await target.listEntries()).toHaveLength(1001);
   });
 
+  it.each([
+    ['sample', clock => createSampleData({ clock, dayCount: 14 })],
+    ['crowded', createCrowdedData],
+  ])('reproduces the groups of the %s scenario', async (_name, createData) => {
+    jest.useFakeTimers({ now: parseTime('14:30') });
+    const { records, settings } = createData(createFakeClock());
+    const source = await createBackupContext({ records, settings });
+
+    const target = await transferToNewDevice(source);
+
+    expect((await readPortableData(target)).groups).toEqual(records.groups);
+  });
+
   it('reproduces the portable settings', async () => {
     const settings = {
       appearance: 'dark',
@@ -95,14 +111,14 @@ describe('export followed by import', () => {
 });
 
 describe('format version 1', () => {
-  // The file was written by release 1.0.0 and must never be regenerated.
-  it('stays importable', async () => {
+  // These files are from release 1.0.0 and must never be regenerated.
+  it.each([
+    ['as exported', 'version-1.zip.age'],
+    ['repacked with the zip and age commands', 'version-1-repacked.zip.age'],
+  ])('stays importable %s', async (_name, fileName) => {
     const testContext = await createTestContext();
 
-    await importFile(
-      testContext,
-      readFileSync('test/fixtures/version-1.zip.age'),
-    );
+    await importFile(testContext, readFileSync(`test/fixtures/${fileName}`));
 
     expect(await readPortableData(testContext)).toMatchObject({
       groups: [{ name: 'Daily' }],

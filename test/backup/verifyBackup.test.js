@@ -153,6 +153,7 @@ describe('verifyBackup', () => {
       'entries/00001.json at 0:',
       replaceEntry({ start: '10:00', end: '09:00' }),
     ],
+    ['has no field amount', replaceEntry({ values: { amount: 1 } })],
     ['activityId missing', replaceEntry({ activityId: 'missing' })],
     [
       'number field amount',
