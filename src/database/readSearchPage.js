@@ -1,4 +1,4 @@
-import { getLocalDate, getLocalDay } from '../domain/localTime';
+import { addDays, getLocalDate, getLocalDay } from '../domain/localTime';
 import { normalizeSearchText } from '../domain/text';
 import { readCatalog } from './catalogRepository';
 import { ENTRY_TABLE } from './entryRepository';
@@ -6,6 +6,8 @@ import { selectRecords } from './records';
 import { REFLECTION_TABLE } from './reflectionRepository';
 
 const PAGE_SIZE = 30;
+const RECENT_DAY_COUNT = 730;
+const UNBOUNDED_RANGE = { fromDate: '', fromAt: Number.MIN_SAFE_INTEGER };
 
 // The extra row shows whether another page exists.
 const LIMIT_SQL = `LIMIT ${PAGE_SIZE + 1}`;
@@ -18,11 +20,10 @@ export const INITIAL_SEARCH_CURSOR = {
 };
 
 /**
- * Each index scan runs backwards from the cursor and stops after one page, so a
- * common term costs the same for any length of history. Unlike LIKE, `instr` has
- * no wildcards.
+ * Each index scan runs backwards from the cursor and stops after one page.
+ * Unlike LIKE, `instr` has no wildcards.
  */
-const searchEntries = (transaction, { term, activityIds, cursor }) =>
+const searchEntries = (transaction, { term, activityIds, fromAt, cursor }) =>
   selectRecords(
     transaction,
     ENTRY_TABLE,
@@ -30,18 +31,19 @@ const searchEntries = (transaction, { term, activityIds, cursor }) =>
       SELECT * FROM (
         SELECT rowid FROM entries INDEXED BY searchable_entries
           WHERE search_text <> '' AND instr(search_text, ?1)
-            AND (start_at, id) < (?3, ?4)
+            AND start_at >= ?5 AND (start_at, id) < (?3, ?4)
           ${ENTRY_ORDER_SQL}
       )
       UNION ALL
       SELECT named.rowid FROM json_each(?2) AS activity
         CROSS JOIN entries AS named ON named.rowid IN (
           SELECT rowid FROM entries INDEXED BY entries_by_activity
-            WHERE activity_id = activity.value AND (start_at, id) < (?3, ?4)
+            WHERE activity_id = activity.value
+              AND start_at >= ?5 AND (start_at, id) < (?3, ?4)
             ${ENTRY_ORDER_SQL}
         )
     ) ${ENTRY_ORDER_SQL}`,
-    [term, JSON.stringify(activityIds), ...cursor.entry],
+    [term, JSON.stringify(activityIds), ...cursor.entry, fromAt],
   );
 
 const searchReflections = (transaction, { term, fromDate, cursor }) =>
@@ -63,42 +65,12 @@ const searchReflections = (transaction, { term, fromDate, cursor }) =>
  * @property {unknown[]} cursorKey
  */
 
-const getNextCursor = (cursor, results) => ({
-  ...cursor,
-  ...Object.fromEntries(
-    results.map(({ type, cursorKey }) => [type, cursorKey]),
-  ),
-});
+/** @returns {Promise<SearchResult[]>} */
+const listResults = async ({ transaction, clock, timeZone }, query) => {
+  const entries = await searchEntries(transaction, query);
+  const reflections = await searchReflections(transaction, query);
 
-/**
- * Returns the newest entries and reflections after `cursor` that contain `term`,
- * a result of `getSearchTerm`. `nextCursor` is null on the last page.
- */
-export const readSearchPage = async (
-  { transaction, clock, timeZone, now },
-  { term, cursor },
-) => {
-  const catalog = await readCatalog(transaction);
-  const activityIds = Object.values(catalog.activitiesById)
-    .filter(activity => normalizeSearchText(activity.name).includes(term))
-    .map(activity => activity.id);
-  const entries = await searchEntries(transaction, {
-    term,
-    activityIds,
-    cursor,
-  });
-  // When entries fill the page, older reflections cannot be on it.
-  const fromDate =
-    entries.length > PAGE_SIZE
-      ? getLocalDate(clock, timeZone, entries.at(-1).startAt)
-      : '';
-  const reflections = await searchReflections(transaction, {
-    term,
-    fromDate,
-    cursor,
-  });
-
-  const candidates = [
+  return [
     ...reflections.map(record => ({
       type: 'reflection',
       record,
@@ -112,12 +84,48 @@ export const readSearchPage = async (
       cursorKey: [record.startAt, record.id],
     })),
   ].sort((a, b) => b.sortAt - a.sortAt);
+};
+
+const getRecentRange = ({ clock, timeZone, now }) => {
+  const fromDate = addDays(
+    getLocalDate(clock, timeZone, now),
+    -RECENT_DAY_COUNT,
+  );
+  return { fromDate, fromAt: getLocalDay(clock, timeZone, fromDate).startAt };
+};
+
+const getNextCursor = (cursor, results) => ({
+  ...cursor,
+  ...Object.fromEntries(
+    results.map(({ type, cursorKey }) => [type, cursorKey]),
+  ),
+});
+
+/**
+ * Returns the newest entries and reflections after `cursor` that contain `term`,
+ * a result of `getSearchTerm`. `nextCursor` is null on the last page.
+ */
+export const readSearchPage = async (context, { term, cursor }) => {
+  const catalog = await readCatalog(context.transaction);
+  const activityIds = Object.values(catalog.activitiesById)
+    .filter(activity => normalizeSearchText(activity.name).includes(term))
+    .map(activity => activity.id);
+  const searchRange = range =>
+    listResults(context, { term, activityIds, cursor, ...range });
+
+  // A scan that finds few matches reads its whole index. A common term fills the
+  // page from the recent range, so its cost does not grow with the history.
+  const recentResults = await searchRange(getRecentRange(context));
+  const candidates =
+    recentResults.length > PAGE_SIZE
+      ? recentResults
+      : await searchRange(UNBOUNDED_RANGE);
   const results = candidates.slice(0, PAGE_SIZE);
 
   return {
     term,
     catalog,
-    readAt: now,
+    readAt: context.now,
     results,
     nextCursor:
       candidates.length > PAGE_SIZE ? getNextCursor(cursor, results) : null,

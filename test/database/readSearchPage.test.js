@@ -86,8 +86,8 @@ describe('matching', () => {
 });
 
 describe('paging', () => {
-  it('merges names, notes and reflections newest first across pages', async () => {
-    const dates = range(25).map(index => addDays(TODAY, -index));
+  it('merges names, notes and reflections newest first across pages and years', async () => {
+    const dates = range(25).map(index => addDays(TODAY, -50 * index));
     const entries = dates.flatMap(date => [
       buildMoment({ id: `name-${date}`, start: `${date}T08:00` }),
       buildEntry({

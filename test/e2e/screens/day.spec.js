@@ -41,7 +41,7 @@ test('entry statuses', async ({ page }) => {
   await captureScreen(page, 'day-auto-stopped');
 
   // Entries that end after the earlier clock time are drawn as planned.
-  await advanceClock(page, -450);
+  await advanceClock(page, -140);
   await captureScreen(page, 'day-planned');
 
   await setServiceState(page, 'clock', { timeZone: 'Asia/Dubai' });

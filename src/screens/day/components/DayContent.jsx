@@ -79,7 +79,11 @@ const DayContent = ({ dayRecords }) => {
         onScroll={handleScroll}
       >
         {hasRecords ? (
-          <TimelineCard dayModel={dayModel} layout={layout} />
+          <TimelineCard
+            dayModel={dayModel}
+            layout={layout}
+            scrollOffset={scrollOffset}
+          />
         ) : (
           <EmptyDayCard date={date} />
         )}

@@ -3,6 +3,7 @@ import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { useEntrySummary } from '../../../hooks/useEntrySummary';
 import EntryBlockLabel from './EntryBlockLabel';
+import StickyLabel from './StickyLabel';
 
 const Segment = ({ segment: { top, height, isPlanned }, color, tint }) =>
   isPlanned ? (
@@ -19,7 +20,13 @@ const Segment = ({ segment: { top, height, isPlanned }, color, tint }) =>
     </View>
   );
 
-const EntryBlock = ({ block, frame, dayModel: { catalog, now }, onOpen }) => {
+const EntryBlock = ({
+  block,
+  frame,
+  dayModel: { catalog, now },
+  scrollOffset,
+  onOpen,
+}) => {
   const { getAccent, getActivityColor } = useTheme();
   const entry = block.slices[0].record;
   const summary = useEntrySummary(entry, catalog, now);
@@ -42,7 +49,9 @@ const EntryBlock = ({ block, frame, dayModel: { catalog, now }, onOpen }) => {
       {block.segments.map((segment, index) => (
         <Segment key={index} segment={segment} color={color} tint={tint} />
       ))}
-      <EntryBlockLabel summary={summary} note={entry.note} frame={frame} />
+      <StickyLabel frame={frame} scrollOffset={scrollOffset}>
+        <EntryBlockLabel summary={summary} note={entry.note} frame={frame} />
+      </StickyLabel>
     </Touchable>
   );
 };

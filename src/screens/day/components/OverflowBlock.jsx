@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Touchable from '../../../components/Touchable';
 import { useFormatters } from '../../../context/DeviceContext';
 import ActivityDots from './ActivityDots';
+import StickyLabel from './StickyLabel';
 import TimelineText from './TimelineText';
 
 /** Stands for the overlapping entries that have no lane of their own. */
-const OverflowBlock = ({ block, frame, dayModel, onOpen }) => {
+const OverflowBlock = ({ block, frame, dayModel, scrollOffset, onOpen }) => {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const count = block.slices.length;
@@ -17,14 +19,18 @@ const OverflowBlock = ({ block, frame, dayModel, onOpen }) => {
   return (
     <Touchable
       label={label}
-      className="items-center gap-1 rounded-[10px] bg-surfaceVariant pt-1.5"
+      className="rounded-[10px] bg-surfaceVariant"
       style={frame}
       onPress={() => onOpen(block.slices, label)}
     >
-      <TimelineText weight="bold">
-        {t('day.overflowCount', { count })}
-      </TimelineText>
-      <ActivityDots slices={block.slices} catalog={dayModel.catalog} />
+      <StickyLabel frame={frame} scrollOffset={scrollOffset}>
+        <View className="items-center gap-1 py-1.5">
+          <TimelineText weight="bold">
+            {t('day.overflowCount', { count })}
+          </TimelineText>
+          <ActivityDots slices={block.slices} catalog={dayModel.catalog} />
+        </View>
+      </StickyLabel>
     </Touchable>
   );
 };

@@ -30,7 +30,7 @@ const getLaneFrame = (
   width: (laneAreaWidth * laneSpan) / laneCount - COLUMN_GAP,
 });
 
-const TimelineCard = ({ dayModel, layout }) => {
+const TimelineCard = ({ dayModel, layout, scrollOffset }) => {
   const { entryListSheet, openSlices } = useEntryOpener(dayModel);
 
   const renderBlock = block => {
@@ -39,6 +39,7 @@ const TimelineCard = ({ dayModel, layout }) => {
       <Block
         key={block.slices[0].record.id}
         block={block}
+        scrollOffset={scrollOffset}
         frame={getLaneFrame(layout, block)}
         dayModel={dayModel}
         onOpen={openSlices}

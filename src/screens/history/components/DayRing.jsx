@@ -5,8 +5,8 @@ import { getArcPath } from '../../../utils/getArcPath';
 
 const SIZE = 40;
 const VIEW_BOX = `${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`;
-const RING_RADIUS = 17.5;
-const FILL_RADIUS = 13.5;
+const RING_RADIUS = 16.5;
+const FILL_RADIUS = 12.75;
 const STROKE_WIDTH = 3.25;
 const SVG_STYLE = { position: 'absolute', pointerEvents: 'none' };
 
