@@ -72,14 +72,11 @@ const createPermission = () =>
       };
 
 /** Creates the channel if needed, and returns the options that post to it. */
-const createAndroidOptions = async ({ id, ...alertOptions }) => ({
+const createAndroidOptions = async channel => ({
   channelId: await notifee.createChannel({
-    id,
-    name: i18n.t(`notifications.channels.${id}`),
-    ...alertOptions,
+    ...channel,
+    name: i18n.t(`notifications.channels.${channel.id}`),
   }),
-  // Android 7 has no channels, and reads these from the notification.
-  ...alertOptions,
   smallIcon: 'ic_notification',
   color: THEME_COLORS.light.primary,
   pressAction: { id: 'default' },

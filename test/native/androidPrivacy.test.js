@@ -1,5 +1,10 @@
 import { listMergedPermissions } from './support/androidPermissions';
-import { ANDROID_MANIFEST_PATH, readXml } from './support/nativeFiles';
+import {
+  ANDROID_MANIFEST_PATH,
+  KOTLIN_DIRECTORY,
+  readXml,
+} from './support/nativeFiles';
+import { readFunction } from './support/readFunction';
 
 const ALLOWED_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
@@ -72,5 +77,46 @@ it("removes the service that uploads Play Billing's logs", () => {
   expect(application.service).toContainEqual({
     name: 'com.google.android.datatransport.runtime.scheduling.jobscheduling.JobInfoSchedulerService',
     node: 'remove',
+  });
+});
+
+describe('the app switcher thumbnail', () => {
+  const ACTIVITY_PATH = `${KOTLIN_DIRECTORY}/MainActivity.kt`;
+
+  it('is hidden when the activity is created', () => {
+    expect(readFunction(ACTIVITY_PATH, 'onCreate')).toContain(
+      'hideContentFromAppSwitcher()',
+    );
+  });
+
+  it.each([
+    ['from Android 13', 'setRecentsScreenshotEnabled(false)'],
+    ['before Android 13', 'addFlags(WindowManager.LayoutParams.FLAG_SECURE)'],
+  ])('is hidden %s by %s', (_versions, expectedSource) => {
+    expect(readFunction(ACTIVITY_PATH, 'hideContentFromAppSwitcher')).toContain(
+      expectedSource,
+    );
+  });
+});
+
+describe('the HTTP client', () => {
+  it('is installed before React Native loads', () => {
+    expect(
+      readFunction(`${KOTLIN_DIRECTORY}/MainApplication.kt`, 'onCreate'),
+    ).toMatch(
+      /setOkHttpClientFactory { createStatelessHttpClient\(\) }[^]*loadReactNative/,
+    );
+  });
+
+  it.each([
+    ['cache', '.cache(null)'],
+    ['cookie storage', '.cookieJar(EmptyCookieJar)'],
+  ])('has no %s', (_storageName, expectedSource) => {
+    expect(
+      readFunction(
+        `${KOTLIN_DIRECTORY}/StatelessHttpClient.kt`,
+        'createStatelessHttpClient',
+      ),
+    ).toContain(expectedSource);
   });
 });

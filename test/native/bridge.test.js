@@ -1,14 +1,17 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { listNativeCalls } from './support/nativeCalls';
-import { listNativeFiles, readText } from './support/nativeFiles';
+import {
+  KOTLIN_DIRECTORY,
+  listNativeFiles,
+  readText,
+} from './support/nativeFiles';
 import {
   listKotlinMethods,
   listObjcMethods,
   listSwiftMethods,
 } from './support/nativeMethods';
-
-const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/hourgrove';
+import { readFunction } from './support/readFunction';
 
 const objcMethods = listObjcMethods();
 const swiftMethods = listSwiftMethods();
@@ -51,6 +54,16 @@ it.each(objcMethods)(
   'Swift implements $moduleName $selector with the exported types',
   method => {
     expect(swiftMethods).toContainEqual(method);
+  },
+);
+
+// By default, React Native blocks JavaScript while the main queue creates a Swift module.
+it.each(listNativeFiles('.m').map(filePath => filePath.replace(/m$/, 'swift')))(
+  '%s does not require main queue setup',
+  filePath => {
+    expect(readFunction(filePath, 'requiresMainQueueSetup')).toMatch(
+      /{\s*false\s*}/,
+    );
   },
 );
 

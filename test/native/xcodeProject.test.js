@@ -54,6 +54,17 @@ describe.each(targets)('target $name', ({ sources, resources, settings }) => {
     expect(files.filter(filePath => !existsSync(filePath))).toEqual([]);
   });
 
+  it('takes its bundle keys from the build settings', () => {
+    expect(readPlist(`ios/${settings.INFOPLIST_FILE}`)).toMatchObject({
+      CFBundleExecutable: '$(EXECUTABLE_NAME)',
+      CFBundleIdentifier: '$(PRODUCT_BUNDLE_IDENTIFIER)',
+      CFBundleName: '$(PRODUCT_NAME)',
+      CFBundlePackageType: '$(PRODUCT_BUNDLE_PACKAGE_TYPE)',
+      CFBundleShortVersionString: '$(MARKETING_VERSION)',
+      CFBundleVersion: '$(CURRENT_PROJECT_VERSION)',
+    });
+  });
+
   it('has one entry point', () => {
     expect(
       sources.filter(filePath => /^@main$/m.test(readText(filePath))),
@@ -86,6 +97,13 @@ it('embeds the widget and the watch app in the app', () => {
     'HourgroveWidget.appex',
     'HourgroveWatch.app',
   ]);
+});
+
+it('names the app as the companion of the watch app', () => {
+  expect(readPlist('ios/HourgroveWatch/Info.plist')).toMatchObject({
+    WKCompanionAppBundleIdentifier:
+      appTarget.settings.PRODUCT_BUNDLE_IDENTIFIER,
+  });
 });
 
 it('has the version of package.json', () => {

@@ -14,6 +14,7 @@ const SOURCE_DIRECTORIES = [
 ];
 
 export const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+export const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/hourgrove';
 
 const xmlParser = new XMLParser({
   ignoreAttributes: false,
