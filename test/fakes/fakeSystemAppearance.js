@@ -1,0 +1,10 @@
+export const createFakeSystemAppearance = () => {
+  const state = { appearance: 'system' };
+
+  return {
+    state,
+    setAppearance: appearance => {
+      state.appearance = appearance;
+    },
+  };
+};
