@@ -38,7 +38,7 @@ test('locked preview', async ({ page }) => {
   await captureScreen(page, 'purchase-preview');
 
   await scrollToCenter(getChart(page, 'Focus time'));
-  await dragAcrossChart(page, 'Focus time', 0.8, 0.43);
+  await dragAcrossChart(page, 'Focus time', 0.8, 0.42);
   await captureWithText(page, '30 December', 'scrubbed');
 
   await scrollToCenter(page.getByText('not medical advice'));
