@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { logMoment } from '../../../commands/entryCommands';
@@ -37,7 +37,10 @@ export const useLoggingActions = setLogResult => {
       return value;
     };
 
-    const showEntry = entry => setLogResult({ entry });
+    // As a transition, mounting the sheet does not delay the new count and marker.
+    const showLogResult = logResult =>
+      startTransition(() => setLogResult(logResult));
+    const showEntry = entry => showLogResult({ entry });
     const dismissLogResult = () => setLogResult(null);
 
     return {
@@ -47,9 +50,9 @@ export const useLoggingActions = setLogResult => {
       startTimer: activityId => runCommand(startTimer, { activityId }),
       pauseTimer: entryId => runCommand(pauseTimer, { entryId }),
       resumeTimer: entryId => runCommand(resumeTimer, { entryId }),
-      stopTimer: entryId => runCommand(stopTimer, { entryId }, setLogResult),
+      stopTimer: entryId => runCommand(stopTimer, { entryId }, showLogResult),
       switchTimer: (entryId, activityId) =>
-        runCommand(switchTimer, { entryId, activityId }, setLogResult),
+        runCommand(switchTimer, { entryId, activityId }, showLogResult),
       runQuickAction: async (quickActionId, activityName) => {
         const input = { quickActionId };
         if ((await runCommand(runQuickAction, input, showEntry)) === null) {
