@@ -78,3 +78,5 @@ export const useChartCursor = () => useContext(ChartCursorContext);
 
 /** Returns `{ index, label }`, and re-renders the caller on each cursor step. */
 export const useSelectedBucket = () => useContext(SelectedBucketContext);
+
+export const useCursorIndex = () => useSelectedBucket().index;

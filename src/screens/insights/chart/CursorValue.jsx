@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import AppText from '../../../components/AppText';
-import { useSelectedBucket } from './ChartCursorContext';
+import { useCursorIndex } from './ChartCursorContext';
 
 const CHARACTER_WIDTH = 14;
 const MIN_CHARACTER_COUNT = 5;
@@ -9,7 +9,7 @@ const MIN_CHARACTER_COUNT = 5;
 /** Has a fixed width, so that the title beside it does not rewrap during a drag. */
 const CursorValue = ({ model }) => {
   const { t } = useTranslation();
-  const value = model.series[useSelectedBucket().index];
+  const value = model.series[useCursorIndex()];
   const isGap = value === null;
   const { fontScale } = useWindowDimensions();
   const characterCount = Math.max(
