@@ -18,6 +18,7 @@ import { createNotifier } from './notifier';
 import { createPurchaseStore } from './purchaseStore';
 import { createSplashScreen } from './splashScreen';
 import { createStorage } from './storage';
+import { createSystemAppearance } from './systemAppearance';
 import { createWatchConnection } from './watchConnection';
 import { createWeatherSource } from './weatherSource';
 
@@ -43,6 +44,7 @@ export const createServices = () => ({
   purchaseStore: createPurchaseStore(),
   splashScreen: createSplashScreen(),
   storage: createStorage(),
+  systemAppearance: createSystemAppearance(),
   watchConnection: createWatchConnection(),
   weatherSource: createWeatherSource(),
 });

@@ -12,6 +12,7 @@ import { createFakeLocationSource } from './fakeLocationSource';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakePurchaseStore } from './fakePurchaseStore';
 import { createFakeSplashScreen } from './fakeSplashScreen';
+import { createFakeSystemAppearance } from './fakeSystemAppearance';
 import { createFakeWatchConnection } from './fakeWatchConnection';
 
 /** The fakes that tests and the preview share. Each exposes a mutable `state`. */
@@ -32,6 +33,7 @@ export const createFakeDeviceServices = timeZone => {
     notifier: createFakeNotifier(clock),
     purchaseStore: createFakePurchaseStore(),
     splashScreen: createFakeSplashScreen(),
+    systemAppearance: createFakeSystemAppearance(),
     watchConnection: createFakeWatchConnection(),
     weatherSource: createFakeWeatherSource(),
   };
