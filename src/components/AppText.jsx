@@ -85,7 +85,8 @@ const AppText = ({
   <Text
     className={`${VARIANTS[variant].classes} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
     maxFontSizeMultiplier={VARIANTS[variant].maxScale}
-    style={[isTabular && TABULAR_STYLE, style]}
+    // NativeWind resolves the classes again whenever `style` is a new array.
+    style={isTabular ? [TABULAR_STYLE, style] : style}
     {...textProps}
   />
 );

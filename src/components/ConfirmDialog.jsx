@@ -27,8 +27,10 @@ const ConfirmDialog = ({
         className="mx-6 max-h-[84%] rounded-[28px] bg-surface"
         style={elevations.floating}
       >
+        {/* With its default flexGrow, Yoga gives the dialog its maximum height. */}
         <ScrollView
           alwaysBounceVertical={false}
+          className="grow-0"
           contentContainerClassName="gap-2 p-6"
         >
           <AppText role="heading" variant="headline">

@@ -5,8 +5,11 @@ import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useIsTopOverlay } from '../context/OverlayContext';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const FADE_DURATION_MS = 140;
+const ENTERING = FadeIn.duration(FADE_DURATION_MS);
+const EXITING = FadeOut.duration(FADE_DURATION_MS);
 
 /**
  * Draws `children` above the whole app on a dimmed backdrop while mounted.
@@ -18,6 +21,7 @@ const Overlay = ({ label, onClose, children }) => {
   const isTopOverlay = useIsTopOverlay();
 
   useAndroidBack(onClose);
+  useAnnouncement(label);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
@@ -30,8 +34,8 @@ const Overlay = ({ label, onClose, children }) => {
         aria-modal={isTopOverlay}
         aria-hidden={!isTopOverlay}
         accessibilityViewIsModal={isTopOverlay}
-        entering={FadeIn.duration(FADE_DURATION_MS)}
-        exiting={FadeOut.duration(FADE_DURATION_MS)}
+        entering={ENTERING}
+        exiting={EXITING}
         style={[StyleSheet.absoluteFill, { justifyContent: 'center' }]}
         onAccessibilityEscape={onClose}
       >

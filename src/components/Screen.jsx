@@ -1,7 +1,10 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, SCREEN_GUTTER } from '../constants/layout';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
+import ScrollToTopOnTabPress from './ScrollToTopOnTabPress';
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance, a fixed `header`
@@ -9,6 +12,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
  * `isScrollable={false}` and pads that list with `useBottomInset`.
  */
 const Screen = ({
+  ref,
   header,
   footer,
   hasTabBar = false,
@@ -18,13 +22,18 @@ const Screen = ({
 }) => {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset({ hasTabBar });
+  const defaultRef = useRef(null);
+  const scrollViewRef = ref ?? defaultRef;
+  const scrollToFocusedInput = useScrollToFocusedInput(scrollViewRef);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
+      {hasTabBar && <ScrollToTopOnTabPress scrollViewRef={scrollViewRef} />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header}
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             contentContainerStyle={{
@@ -34,6 +43,7 @@ const Screen = ({
               paddingHorizontal: SCREEN_GUTTER,
               paddingBottom: footer ? CARD_GAP : bottomInset,
             }}
+            onContentSizeChange={scrollToFocusedInput}
             {...scrollViewProps}
           >
             {children}

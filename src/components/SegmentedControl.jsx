@@ -17,11 +17,11 @@ const SegmentedControl = ({ label, options, value, onChange }) => (
           role="radio"
           label={option.title}
           aria-checked={isSelected}
-          className="min-h-[44px] flex-1 py-1"
+          className="min-h-[44px] flex-1 flex-row py-1"
           onPress={() => onChange(option.value)}
         >
           <View
-            className={`grow justify-center rounded-full py-1 ${isSelected ? 'bg-surface' : 'bg-surfaceVariant'}`}
+            className={`flex-1 justify-center rounded-full py-1 ${isSelected ? 'bg-surface' : 'bg-surfaceVariant'}`}
           >
             <AppText
               variant="label"

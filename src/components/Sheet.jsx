@@ -1,8 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_TARGET } from '../constants/layout';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import AppText from './AppText';
 import Overlay from './Overlay';
 
@@ -34,6 +36,8 @@ const Sheet = ({
 }) => {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const scrollViewRef = useRef(null);
+  const scrollToFocusedInput = useScrollToFocusedInput(scrollViewRef);
 
   return (
     <Overlay label={label} onClose={onClose}>
@@ -51,8 +55,10 @@ const Sheet = ({
         onClose={onClose}
       >
         <BottomSheetScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
+          onContentSizeChange={scrollToFocusedInput}
         >
           <View
             className="gap-4 px-5 pt-1"

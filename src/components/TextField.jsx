@@ -3,7 +3,7 @@ import {
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FONT_FAMILIES } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import FormField from './FormField';
@@ -68,6 +68,10 @@ const TextField = ({
             maxFontSizeMultiplier={2}
             placeholderTextColor={colors.foregroundMuted}
             cursorColor={colors.primary}
+            // iOS ignores cursorColor. Android would draw this colour opaque.
+            selectionColor={Platform.select({ ios: colors.primary })}
+            // Without it, a number pad on iOS has no key that closes it.
+            returnKeyType={inputProps.multiline ? undefined : 'done'}
             style={[
               styles.input,
               inputProps.multiline && styles.multiline,

@@ -1,55 +1,26 @@
-import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
-import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { CARD_GAP } from '../constants/layout';
-import { useTheme } from '../context/ThemeContext';
+import { useServices } from '../context/ServicesContext';
 import { useBottomInset } from '../hooks/useBottomInset';
-import AppText from './AppText';
-import Button from './Button';
-import Icon from './Icon';
+import ToastCard from './ToastCard';
 
-const TOAST_ICONS = {
-  success: { icon: faCircleCheck, colorName: 'primary' },
-  info: { icon: faCircleInfo, colorName: 'foregroundSecondary' },
-  error: { icon: faCircleExclamation, colorName: 'error' },
-};
-
-const ToastCard = ({ type, text1: message, props: { actions } }) => {
-  const { colors, elevations } = useTheme();
-  const { icon, colorName } = TOAST_ICONS[type];
-
-  const handleAction = action => {
-    Toast.hide();
-    action.onPress();
-  };
-
-  return (
-    <View
-      className="mx-4 min-h-[54px] flex-row items-center self-stretch rounded-3xl bg-surface pl-4 pr-1"
-      style={elevations.floating}
-    >
-      <Icon icon={icon} size={18} color={colors[colorName]} />
-      <AppText role="alert" variant="label" className="flex-1 p-3">
-        {message}
-      </AppText>
-      {actions.map(action => (
-        <Button
-          key={action.title}
-          title={action.title}
-          variant="text"
-          size="small"
-          onPress={() => handleAction(action)}
-        />
-      ))}
-    </View>
-  );
-};
+// The height of ScreenHeader, the taller of the two headers.
+const HEADER_HEIGHT = 74;
+// A screen that closes after a save shows its toast during that navigation.
+const NAVIGATION_GRACE_PERIOD_MS = 1000;
 
 // The library keeps a hidden toast mounted, where a screen reader would find it.
-const renderToast = toast => toast.isVisible && <ToastCard {...toast} />;
+const renderToast = ({ isVisible, type, text1, props, hide }) =>
+  isVisible && (
+    <ToastCard
+      type={type}
+      message={text1}
+      actions={props.actions}
+      onHide={hide}
+    />
+  );
 
 const TOAST_CONFIG = {
   success: renderToast,
@@ -57,15 +28,35 @@ const TOAST_CONFIG = {
   error: renderToast,
 };
 
+/** Shows toasts between the header and the tab bar, until the user navigates. */
 const ToastHost = () => {
+  const navigation = useNavigation();
+  const { clock } = useServices();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset({ hasTabBar: true });
+  const shownAtRef = useRef(0);
+
+  useEffect(
+    () =>
+      navigation.addListener('state', () => {
+        const visibleMs = clock.getCurrentTime() - shownAtRef.current;
+        if (visibleMs > NAVIGATION_GRACE_PERIOD_MS) {
+          Toast.hide();
+        }
+      }),
+    [clock, navigation],
+  );
+
+  const handleShow = () => {
+    shownAtRef.current = clock.getCurrentTime();
+  };
 
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={top + CARD_GAP}
+      topOffset={top + HEADER_HEIGHT}
       bottomOffset={bottomInset}
+      onShow={handleShow}
     />
   );
 };

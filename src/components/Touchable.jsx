@@ -20,6 +20,7 @@ const Touchable = ({
   const pressedStyle = useReducedMotion()
     ? REDUCED_MOTION_PRESSED_STYLE
     : PRESSED_STYLE;
+  const stateStyle = disabled ? DISABLED_STYLE : isPressed && pressedStyle;
 
   const handlePressIn = event => {
     setIsPressed(true);
@@ -36,7 +37,7 @@ const Touchable = ({
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={[style, isPressed && pressedStyle, disabled && DISABLED_STYLE]}
+      style={stateStyle ? [style, stateStyle] : style}
       onPressIn={handlePressIn}
       onPressOut={handlePressOut}
       {...pressableProps}

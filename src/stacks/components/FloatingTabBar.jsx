@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
@@ -6,6 +6,9 @@ import { TAB_BAR_HEIGHT } from '../../constants/layout';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import TabBarBackdrop from './TabBarBackdrop';
+
+// VoiceOver announces tabs only inside a 'tabbar', a role that Android rejects.
+const TAB_BAR_ROLE = Platform.select({ ios: 'tabbar', default: 'tablist' });
 
 const FloatingTabBar = ({ state, descriptors, navigation }) => {
   const { colors, elevations } = useTheme();
@@ -17,11 +20,16 @@ const FloatingTabBar = ({ state, descriptors, navigation }) => {
     return null;
   }
 
+  const handlePress = route => {
+    navigation.emit({ type: 'tabPress', target: route.key });
+    navigation.navigate(route.name);
+  };
+
   return (
     <>
       <TabBarBackdrop height={bottomInset + TAB_BAR_HEIGHT} />
       <View
-        role="tablist"
+        accessibilityRole={TAB_BAR_ROLE}
         className="absolute left-4 right-4 flex-row rounded-full bg-surface p-1.5"
         style={[
           elevations.floating,
@@ -38,7 +46,7 @@ const FloatingTabBar = ({ state, descriptors, navigation }) => {
               label={title}
               aria-selected={isSelected}
               className={`flex-1 items-center justify-center gap-1 rounded-[27px] ${isSelected ? 'bg-primaryContainer' : 'bg-surface'}`}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => handlePress(route)}
             >
               <Icon
                 icon={icon}

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { BackHandler, Platform } from 'react-native';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  runStep,
+} from '../../support/renderApp';
 
 const renderLockedApp = outcome =>
   renderApp({
@@ -48,6 +54,21 @@ describe('AppLockGate', () => {
     await app.enterForeground();
 
     expect(app.services.deviceSecurity.state.promptCount).toBe(2);
+  });
+
+  it('leaves the app on Android back while locked', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    const app = await renderLockedApp('authenticated');
+    await openTab('Settings');
+    await app.enterBackground();
+
+    const [, latestBackListener] = addListener.mock.lastCall;
+    await runStep(latestBackListener);
+    platform.restore();
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
   });
 
   it('does not lock by default', async () => {

@@ -25,7 +25,6 @@ const NamedActivityInputs = ({ control, activeGroups }) => {
             ? 'calendar.trackSheet.existingHint'
             : 'calendar.trackSheet.newHint',
         )}
-        returnKeyType="done"
       />
       <ChipGroup
         label={t('calendar.trackSheet.group')}

@@ -39,7 +39,6 @@ const ActivitySheet = ({ editor }) => {
         name="name"
         label={t('activityEditor.name')}
         placeholder={t('activityEditor.namePlaceholder')}
-        returnKeyType="done"
       />
       <FormField
         label={t('activityEditor.mode')}
@@ -62,7 +61,6 @@ const ActivitySheet = ({ editor }) => {
         hint={t(`activityEditor.limitHints.${mode.value}`)}
         placeholder={t('activityEditor.limitPlaceholder')}
         keyboardType="number-pad"
-        returnKeyType="done"
         trailing={
           <AppText variant="caption" tone="secondary">
             {t('activityEditor.limitUnit')}

@@ -25,7 +25,7 @@ const ColorPicker = ({ value, onChange }) => {
             role="radio"
             label={t(`groupColors.${name}`)}
             aria-checked={isSelected}
-            className="h-11 w-1/5 items-center justify-center"
+            className="h-11 w-[19.99%] items-center justify-center"
             onPress={() => onChange(light)}
           >
             <View

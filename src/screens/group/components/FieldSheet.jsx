@@ -81,7 +81,6 @@ const FieldSheet = ({ editor }) => {
         name="label"
         label={t('fieldEditor.name')}
         placeholder={t(`fieldEditor.namePlaceholders.${kind.value}`)}
-        returnKeyType="done"
       />
       <FieldKindInput
         value={kind.value}

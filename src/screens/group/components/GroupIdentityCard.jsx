@@ -41,7 +41,6 @@ const GroupIdentityCard = ({ control }) => {
           label={t('groupEditor.name')}
           isLabelHidden
           placeholder={t('groupEditor.name')}
-          returnKeyType="done"
           className="flex-1"
         />
       </View>

@@ -27,7 +27,8 @@ const IconPickerSheet = ({ color, value, onChange, onClose }) => {
             role="radio"
             label={t(`groupIcons.${iconName}`)}
             aria-checked={iconName === value}
-            className="w-1/5 items-center gap-1"
+            // At some screen widths, Yoga rounds five times 20% to more than a row.
+            className="w-[19.99%] items-center gap-1"
             onPress={() => handleSelect(iconName)}
           >
             <IconTile

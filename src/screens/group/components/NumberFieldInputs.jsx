@@ -23,7 +23,6 @@ const BoundInput = ({ control, name }) => {
       value={field.value}
       error={fieldState.error?.message}
       keyboardType={SIGNED_KEYBOARD_TYPE}
-      returnKeyType="done"
       autoCorrect={false}
       className="flex-1"
       onChangeText={field.onChange}
@@ -43,7 +42,6 @@ const NumberFieldInputs = ({ control }) => {
         placeholder={t('fieldEditor.unitPlaceholder')}
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="done"
       />
       <View className="flex-row gap-2">
         <BoundInput control={control} name="min" />

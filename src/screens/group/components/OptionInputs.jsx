@@ -57,7 +57,6 @@ const OptionInputs = ({ control, initialOptions }) => {
         label={name}
         isLabelHidden
         placeholder={name}
-        returnKeyType="done"
         accessory={accessory}
       />
     );

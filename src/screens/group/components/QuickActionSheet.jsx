@@ -70,7 +70,6 @@ const QuickActionSheet = ({ editor, activities, groupFields }) => {
         name="label"
         label={t('quickActionEditor.name')}
         placeholder={t('quickActionEditor.namePlaceholder')}
-        returnKeyType="done"
       />
       <ChipGroup
         label={t('quickActionEditor.activity')}

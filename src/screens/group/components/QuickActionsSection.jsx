@@ -3,7 +3,6 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useFormatters } from '../../../context/DeviceContext';
 import {
   getQuickActionError,
@@ -63,9 +62,7 @@ const QuickActionsSection = ({ control, color, initialGroup }) => {
 
   const handleAdd = () => {
     setShownErrorKey(addErrorKey);
-    if (addErrorKey) {
-      AccessibilityInfo.announceForAccessibility(t(addErrorKey));
-    } else {
+    if (!addErrorKey) {
       list.editNewItem({
         label: '',
         activityId: activities[0].id,

@@ -25,7 +25,12 @@ const PermissionControl = ({ serviceName, name }) => {
   }
   if (status === 'unavailable') {
     return (
-      <AppText variant="caption" tone="muted" className="w-[72px] text-center">
+      <AppText
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={1.2}
+        className="w-[72px] text-center"
+      >
         {t('permissions.unavailable')}
       </AppText>
     );
