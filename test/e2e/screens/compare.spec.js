@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import {
   advanceClock,
@@ -81,6 +82,8 @@ test('long names', async ({ page }) => {
   await captureScreen(page, 'compare-days-crowded');
   await scrollToEnd(page);
   await captureScreen(page, 'compare-days-crowded-differences');
+  await pickActivity(page, 'Activity', LONG_MOMENT_NAME);
+  await captureScreen(page, 'compare-days-unlogged-activity');
   await pickDay(page, 'First day', '2026-06-01');
   await pickDay(page, 'Second day', '2026-06-02');
   await captureScreen(page, 'compare-days-no-entries');
@@ -92,6 +95,13 @@ test('long names', async ({ page }) => {
   await page.getByRole('button', { name: /^Previous/ }).click();
   await scrollToEnd(page);
   await captureScreen(page, 'compare-activities-no-entries');
+});
+
+test('a pressed difference scrolls its chart into view', async ({ page }) => {
+  await openCompare(page, 'crowded');
+  await scrollToEnd(page);
+  await page.getByRole('button', { name: /^Weeding, up/ }).click();
+  await expect(getButton(page, 'Activity: Weeding')).toBeInViewport();
 });
 
 test('no activities', async ({ page }) => {

@@ -41,6 +41,17 @@ describe('Two days', () => {
     expect(screen.getByText('Yesterday only')).toBeOnTheScreen();
   });
 
+  it('shows the unchanged count of a moment that only shifted', async () => {
+    await openCompare([
+      ...buildCoffees(YESTERDAY, ['08:00', '13:00']),
+      ...buildCoffees(TODAY, ['08:30', '13:00']),
+    ]);
+
+    expect(
+      screen.getByRole('button', { name: 'Coffee, Still 2 times' }),
+    ).toHaveTextContent(/First one 30m later/);
+  });
+
   it('selects the activity of a pressed difference', async () => {
     await openCompare(CHANGED_DAY_ENTRIES);
 

@@ -4,6 +4,7 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import { useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { getActivityWithGroup } from '../../../domain/catalog';
 import { createSeriesList } from '../createSeriesList';
 import ActivitySide from './ActivitySide';
 import HourlyChart from './HourlyChart';
@@ -23,7 +24,7 @@ const ActivityComparisonCard = ({
   const [idA, idB] = activities.map(activity => activity.id);
   const [seriesA, seriesB] = createSeriesList(comparison, {
     titles: activities.map(activity => activity.name),
-    groups: activities.map(activity => catalog.groupsById[activity.groupId]),
+    groupColor: getActivityWithGroup(catalog, idB).group.color,
     getAccent,
   });
 

@@ -1,8 +1,10 @@
 import { scaleLinear } from 'd3-scale';
 import { area } from 'd3-shape';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import AppText from '../../../components/AppText';
 import { MINUTES_PER_DAY } from '../../../domain/durations';
 
 const PLOT_HEIGHT = 96;
@@ -22,14 +24,16 @@ const OverlayPlot = ({
   curve,
   isFilled = false,
 }) => {
+  const { t } = useTranslation();
   const [plotWidth, setPlotWidth] = useState(0);
+  const isEmpty = seriesList.every(series => series.total === 0);
   // The SVG exceeds the plot by DOT_RADIUS on each side, so that no dot is clipped.
   const getX = scaleLinear(
     [0, MINUTES_PER_DAY],
     [DOT_RADIUS, DOT_RADIUS + plotWidth],
   );
   const getY = scaleLinear(
-    [0, Math.max(maximumValue, 1)],
+    [0, maximumValue],
     [DOT_RADIUS + PLOT_HEIGHT, DOT_RADIUS],
   );
   const getAreaPath = area()
@@ -67,16 +71,19 @@ const OverlayPlot = ({
 
   return (
     <View
+      className="items-center justify-center"
       style={{ height: PLOT_HEIGHT }}
       onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
     >
-      {plotWidth > 0 && (
+      {isEmpty && <AppText tone="muted">{t('compare.emptyPlot')}</AppText>}
+      {!isEmpty && plotWidth > 0 && (
         <Svg
           width={plotWidth + 2 * DOT_RADIUS}
           height={PLOT_HEIGHT + 2 * DOT_RADIUS}
           style={{ position: 'absolute', left: -DOT_RADIUS, top: -DOT_RADIUS }}
         >
-          {seriesList.map(renderSeries)}
+          {/* The dashed line is on top, so both are visible where they coincide. */}
+          {seriesList.map(renderSeries).reverse()}
         </Svg>
       )}
     </View>

@@ -45,7 +45,7 @@ const SideButton = ({ sideName, series, isFullWidth = false, onPress }) => {
       <AppText
         variant={isFullWidth ? 'title' : 'headline'}
         isTabular
-        className="py-px"
+        className="shrink-0 py-px"
       >
         {totalText}
       </AppText>

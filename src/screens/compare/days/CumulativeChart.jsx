@@ -20,7 +20,11 @@ const CumulativeChart = ({ seriesList, measure, cutoffMinute }) => {
   const { t } = useTranslation();
   const { formatMinuteOfDay } = useFormatters();
   const hasCutoff = cutoffMinute !== null;
-  const isLabelInline = hasCutoff && cutoffMinute <= MAX_INLINE_LABEL_MINUTE;
+  const maximumValue = max(seriesList, series => series.total);
+  // An empty plot displays a message, which the excluded area would overlap.
+  const hasExcludedArea = hasCutoff && maximumValue > 0;
+  const isLabelInline =
+    hasExcludedArea && cutoffMinute <= MAX_INLINE_LABEL_MINUTE;
   const cutoffText =
     hasCutoff &&
     t('compare.days.cutoff', { time: formatMinuteOfDay(cutoffMinute) });
@@ -38,9 +42,9 @@ const CumulativeChart = ({ seriesList, measure, cutoffMinute }) => {
       className="gap-1.5"
     >
       <View className="gap-1.5 pt-2.5">
-        {hasCutoff && (
+        {hasExcludedArea && (
           <View
-            className="absolute bottom-0 right-0 top-0 items-center justify-center rounded-lg bg-surfaceVariant pb-14"
+            className="absolute bottom-0 right-0 top-0 items-center justify-center rounded-lg bg-surfaceVariant pb-6"
             style={{ left: getDayPercentage(cutoffMinute) }}
           >
             {isLabelInline && (
@@ -57,12 +61,14 @@ const CumulativeChart = ({ seriesList, measure, cutoffMinute }) => {
         <OverlayPlot
           seriesList={seriesList}
           getPoints={series => series.cumulativePoints}
-          maximumValue={max(seriesList, series => series.total)}
+          maximumValue={maximumValue}
           curve={CURVES[measure]}
         />
-        {seriesList.map((series, sideIndex) => (
-          <SeriesTimeline key={sideIndex} series={series} />
-        ))}
+        <View className="mt-1 gap-1">
+          {seriesList.map((series, sideIndex) => (
+            <SeriesTimeline key={sideIndex} series={series} />
+          ))}
+        </View>
       </View>
       <DayAxis />
       {hasCutoff && !isLabelInline && (

@@ -21,11 +21,10 @@ const DayComparisonCard = ({
   const { getAccent } = useTheme();
   const { formatRelativeDay } = useFormatters();
   const [dateA, dateB] = dates;
-  const group = catalog.groupsById[activity.groupId];
   const comparison = compareDays(dayPair, activity);
   const [seriesA, seriesB] = createSeriesList(comparison, {
     titles: dates.map(date => formatRelativeDay(date, 'short')),
-    groups: [group, group],
+    groupColor: catalog.groupsById[activity.groupId].color,
     getAccent,
   });
 

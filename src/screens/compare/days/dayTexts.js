@@ -19,9 +19,11 @@ export const describeTimeline = (series, formatMinuteOfDay) => {
 };
 
 /** Returns "+25m" for the `style` 'signed', and "up 25m" for 'spoken'. */
-export const formatDelta = ({ delta, measure }, style) => {
+export const formatDelta = ({ delta, totals, measure }, style) => {
   if (delta === 0) {
-    return i18n.t('compare.days.delta.zero');
+    return i18n.t('compare.days.delta.zero', {
+      amount: formatAmount(totals.at(-1), measure),
+    });
   }
   const direction = delta > 0 ? 'increase' : 'decrease';
   return i18n.t(`compare.days.delta.${style}.${direction}`, {
