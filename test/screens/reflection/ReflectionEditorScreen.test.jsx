@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { addPhotosToForm } from '../../support/backupScreenActions';
 import { buildReflection } from '../../support/builders';
+import { BASELINE_JPEG } from '../../support/jpegFixtures';
 import { pressButton, typeText } from '../../support/renderApp';
 import { renderDayView } from '../../support/renderDayView';
 
@@ -22,6 +24,15 @@ describe('ReflectionEditorScreen', () => {
     await pressButton('Save');
 
     expect(screen.getByLabelText('Slept well. · 14:30')).toBeOnTheScreen();
+  });
+
+  it('adds a reflection that has only a photo', async () => {
+    await addPhotosToForm(await typeNewReflection(''), [BASELINE_JPEG]);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: '14:30' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /photo 1/i })).toBeOnTheScreen();
   });
 
   it('reopens an edited reflection with its new text', async () => {
