@@ -38,15 +38,30 @@ const writePhotos = async (services, archive, photos) => {
   const fileNames = new Set(
     await services.fileSystem.listFileNames(services.photoDirectory),
   );
-  const records = [];
-  for (const photo of photos.filter(({ fileName }) =>
+  const existingPhotos = photos.filter(({ fileName }) =>
     fileNames.has(fileName),
-  )) {
-    const jpeg = await readPhotoFile(services, photo.fileName);
+  );
+  const records = [];
+
+  const readPhotoAt = index =>
+    index < existingPhotos.length
+      ? readPhotoFile(services, existingPhotos[index].fileName)
+      : null;
+
+  const addPhoto = async (photo, jpeg) => {
     if (jpeg !== null) {
       await archive.addMember(getPhotoName(photo.id), jpeg, photo.crc32);
       records.push(RECORD_SCHEMAS.photos.parse(photo));
     }
+  };
+
+  // A native thread reads the next photo while this one is encrypted and written.
+  let nextJpeg = await readPhotoAt(0);
+  for (const [index, photo] of existingPhotos.entries()) {
+    [nextJpeg] = await Promise.all([
+      readPhotoAt(index + 1),
+      addPhoto(photo, nextJpeg),
+    ]);
   }
   await addJsonMember(archive, getPageName('photos', 1), records);
   return records.length;
