@@ -65,7 +65,7 @@ const ExportBackupScreen = ({ navigation }) => {
   };
 
   return (
-    <Screen header={<DetailHeader title={t('backup.export.title')} />}>
+    <Screen header={<DetailHeader title={t('backup.export.screenTitle')} />}>
       {renderStep()}
     </Screen>
   );

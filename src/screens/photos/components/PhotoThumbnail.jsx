@@ -15,7 +15,9 @@ const PhotoThumbnail = ({ photoId, position, onOpen, onRemove }) => {
   const { colors } = useTheme();
 
   return (
-    <View className={`pr-2 pt-2 ${onRemove ? 'w-1/3 max-w-[132px]' : 'w-20'}`}>
+    <View
+      className={`pr-2 pt-2 ${onRemove ? 'w-[33.3%] max-w-[132px]' : 'w-20'}`}
+    >
       <Touchable
         label={t('photos.view', { position })}
         className="aspect-square w-full overflow-hidden rounded-2xl bg-surfaceVariant"
