@@ -9,7 +9,7 @@ import {
 import { Provider } from 'react-redux';
 import { DeviceProvider } from './src/context/DeviceContext';
 import { RuntimeContext } from './src/context/RuntimeContext';
-import { ServicesContext } from './src/context/ServicesContext';
+import { ServicesContext, useServices } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { useSetting } from './src/hooks/useSettings';
 import i18n from './src/localization/i18n';
@@ -18,15 +18,24 @@ import NavigationRoot from './src/stacks/components/NavigationRoot';
 import RecoveryStack from './src/stacks/RecoveryStack';
 import RootNavigator from './src/stacks/RootNavigator';
 
-const MainApp = () => (
-  <ThemeProvider appearance={useSetting('appearance')}>
-    <AppLockGate>
-      <NavigationRoot>
-        <RootNavigator />
-      </NavigationRoot>
-    </AppLockGate>
-  </ThemeProvider>
-);
+const MainApp = () => {
+  const { systemAppearance } = useServices();
+  const appearance = useSetting('appearance');
+
+  useEffect(() => {
+    systemAppearance.setAppearance(appearance);
+  }, [appearance, systemAppearance]);
+
+  return (
+    <ThemeProvider appearance={appearance}>
+      <AppLockGate>
+        <NavigationRoot>
+          <RootNavigator />
+        </NavigationRoot>
+      </AppLockGate>
+    </ThemeProvider>
+  );
+};
 
 const RecoveryApp = () => (
   <ThemeProvider appearance="system">
