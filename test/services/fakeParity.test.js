@@ -15,6 +15,7 @@ jest.mock('react-native-bootsplash', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
+jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-mmkv', () => ({}));
 jest.mock('react-native-quick-base64', () => ({}));
 jest.mock('react-native-quick-crypto', () => ({}));
