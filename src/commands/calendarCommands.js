@@ -1,4 +1,3 @@
-import { upsertCalendarDays } from '../database/calendarDayRepository';
 import {
   deleteUnusedActivity,
   readCatalog,
@@ -28,10 +27,6 @@ const resolveActivity = async (
   { transaction, createId },
   { event, target, mode },
 ) => {
-  if (target.activityId) {
-    return { activityId: target.activityId, hasNewActivity: false };
-  }
-
   const { groupId, activityName } = namedActivitySchema.parse(target);
   const { activities } = (await readCatalog(transaction)).groupsById[groupId];
   const existingActivity = findActiveByName(activities, activityName);
@@ -55,7 +50,7 @@ const resolveActivity = async (
 
 /**
  * Resolves to the new Entry for the CalendarEvent `event`, with `hasNewActivity`.
- * `target` is either `{ activityId }` or `{ groupId, activityName }`.
+ * `target` is the `{ groupId, activityName }` of an existing or a new activity.
  */
 export const trackCalendarEvent = async (context, { event, target }) => {
   await assertUntracked(context.transaction, event);
@@ -87,6 +82,3 @@ export const undoTrackedEvent = async (
     await deleteUnusedActivity(transaction, activityId);
   }
 };
-
-export const saveCalendarDay = ({ transaction }, calendarDay) =>
-  upsertCalendarDays(transaction, [calendarDay]);

@@ -5,27 +5,21 @@ import {
 } from '../database/focusSessionRepository';
 import { readNextBreak } from '../database/readActiveState';
 import { createFocusSession, getPhaseDeadline } from '../domain/focusPhases';
-import { applyEnd, getAutoStopDeadline } from '../domain/timers';
+import { applyElapsedAutoStop, applyEnd, isOpen } from '../domain/timers';
 import { saveClosedFocusSession } from './saveClosedFocusSession';
 
-const hasPassed = (deadline, now) => deadline !== null && deadline <= now;
-
 const stopExpiredEntries = async ({ transaction, now }) => {
-  for (const entry of await listOpenEntries(transaction)) {
-    const deadline = getAutoStopDeadline(entry);
-    if (hasPassed(deadline, now)) {
-      // An auto-stop is derived, so updatedAt stays: a pause made on an offline
-      // watch before the deadline must still win the merge.
-      await upsertEntries(transaction, [
-        applyEnd(entry, 'autoStopped', deadline),
-      ]);
+  for (const openEntry of await listOpenEntries(transaction)) {
+    const entry = applyElapsedAutoStop(openEntry, now);
+    if (!isOpen(entry)) {
+      await upsertEntries(transaction, [entry]);
     }
   }
 };
 
 const completeExpiredPhase = async (context, session) => {
   const deadline = getPhaseDeadline(session);
-  if (!hasPassed(deadline, context.now)) {
+  if (deadline === null || deadline > context.now) {
     return;
   }
 

@@ -1,3 +1,4 @@
+import { listFields } from '../database/catalogRepository';
 import { deleteEntryRow, upsertEntries } from '../database/entryRepository';
 import { replaceEntryPhotos } from '../database/photoRepository';
 import {
@@ -34,10 +35,11 @@ export const logMoment = async (context, { activityId, values = {} }) => {
 /** Adds a past moment or timed entry, and resolves to it. */
 export const addEntry = async (context, properties) => {
   const { transaction, now } = context;
-  const { group } = await requireActivity(transaction, properties.activityId);
+  const activity = await requireActivity(transaction, properties.activityId);
+  const fields = await listFields(transaction, activity.groupId);
   const entry = applyBounds(createEntry(context, properties), properties);
 
-  assertValidEntry(entry, { fields: group.fields, now });
+  assertValidEntry(entry, { fields, now });
   return saveEntryWithPhotos(transaction, entry);
 };
 
@@ -52,12 +54,10 @@ export const updateEntry = async (context, { entryId, changes }) => {
   const savedEntry = await requireEntry(transaction, entryId);
   const { startAt, endAt, ...content } = changes;
   const entry = applyBounds({ ...savedEntry, ...content }, { startAt, endAt });
-  const { activity, group } = await requireActivity(
-    transaction,
-    entry.activityId,
-  );
+  const activity = await requireActivity(transaction, entry.activityId);
+  const fields = await listFields(transaction, activity.groupId);
 
-  assertValidEntry(entry, { fields: group.fields, savedEntry, now });
+  assertValidEntry(entry, { fields, savedEntry, now });
   if (isOpen(entry) && entry.activityId !== savedEntry.activityId) {
     await assertNoOpenEntry(transaction, activity);
     entry.autoStopMinutes = activity.autoStopMinutes;

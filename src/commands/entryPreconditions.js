@@ -1,7 +1,6 @@
-import { readCatalog } from '../database/catalogRepository';
+import { findActivity } from '../database/catalogRepository';
 import { findEntry, findOpenEntry } from '../database/entryRepository';
 import { AppError } from '../domain/AppError';
-import { getActivityWithGroup } from '../domain/catalog';
 
 export const requireEntry = async (transaction, entryId) => {
   const entry = await findEntry(transaction, entryId);
@@ -11,16 +10,15 @@ export const requireEntry = async (transaction, entryId) => {
   return entry;
 };
 
-/** @returns {Promise<{ activity: Activity, group: Group }>} */
 export const requireActivity = async (transaction, activityId) => {
-  const catalog = await readCatalog(transaction);
-  if (catalog.activitiesById[activityId] === undefined) {
+  const activity = await findActivity(transaction, activityId);
+  if (activity === null) {
     throw new AppError(
       'ACTIVITY_NOT_FOUND',
       `activity ${activityId} does not exist`,
     );
   }
-  return getActivityWithGroup(catalog, activityId);
+  return activity;
 };
 
 export const assertNoOpenEntry = async (transaction, activity) => {

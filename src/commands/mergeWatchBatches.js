@@ -7,9 +7,8 @@ import {
 } from '../database/entryRepository';
 import { readInstallation } from '../database/installationRepository';
 import { createEntry } from '../domain/entries';
-import { isOpen } from '../domain/timers';
+import { applyElapsedAutoStop, isOpen } from '../domain/timers';
 import {
-  applyElapsedAutoStop,
   applyWatchTiming,
   isNewerVersion,
   resolveOpenTimerConflict,

@@ -1,19 +1,10 @@
-import { findQuickAction } from '../database/catalogRepository';
+import { findQuickAction, listFields } from '../database/catalogRepository';
 import { AppError } from '../domain/AppError';
 import { isActive } from '../domain/catalog';
-import { getFieldValueError } from '../domain/fieldValidation';
+import { filterValidValues } from '../domain/fieldValidation';
 import { logMoment } from './entryCommands';
 import { requireActivity } from './entryPreconditions';
 import { startTimer } from './timerCommands';
-
-// A field can be narrowed or removed after its preset was saved.
-const getValidPresets = (fields, presetValues) =>
-  Object.fromEntries(
-    fields
-      .filter(field => isActive(field) && field.id in presetValues)
-      .filter(field => !getFieldValueError(field, presetValues[field.id]))
-      .map(field => [field.id, presetValues[field.id]]),
-  );
 
 /** Resolves to what `logMoment` or `startTimer` does, by the activity's mode. */
 export const runQuickAction = async (context, { quickActionId }) => {
@@ -26,11 +17,12 @@ export const runQuickAction = async (context, { quickActionId }) => {
     );
   }
 
-  const { activityId, presetValues } = quickAction;
-  const { activity, group } = await requireActivity(transaction, activityId);
+  const { groupId, activityId, presetValues } = quickAction;
+  const activity = await requireActivity(transaction, activityId);
+  const fields = await listFields(transaction, groupId);
   const command = activity.mode === 'timed' ? startTimer : logMoment;
   return command(context, {
     activityId,
-    values: getValidPresets(group.fields, presetValues),
+    values: filterValidValues(presetValues, fields.filter(isActive)),
   });
 };

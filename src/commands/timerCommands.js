@@ -8,7 +8,13 @@ import {
   upsertEntries,
 } from '../database/entryRepository';
 import { createEntry, markTimingChanged } from '../domain/entries';
-import { applyPause, applyResume, applyStop, isOpen } from '../domain/timers';
+import {
+  applyPause,
+  applyResume,
+  applyStop,
+  clipPauses,
+  isOpen,
+} from '../domain/timers';
 import { deleteEntry } from './entryCommands';
 import {
   assertNoOpenEntry,
@@ -40,7 +46,7 @@ const saveTiming = async (context, entry) => {
 /** Resolves to the new Entry, or to null if the activity has an open timer. */
 export const startTimer = async (context, { activityId, values = {} }) => {
   const { transaction } = context;
-  const { activity } = await requireActivity(transaction, activityId);
+  const activity = await requireActivity(transaction, activityId);
   if (await findOpenEntry(transaction, activityId)) {
     return null;
   }
@@ -100,29 +106,41 @@ export const switchTimer = async (context, { entryId, activityId }) => {
   return timerStop && { ...timerStop, startedEntry };
 };
 
-// Details that were added since `openEntry` was read are kept.
-const restoreTiming = async (context, openEntry) => {
-  const { transaction } = context;
-  const entry = await requireEntry(transaction, openEntry.id);
-  if (!isOpen(entry)) {
-    const { activity } = await requireActivity(transaction, entry.activityId);
-    await assertNoOpenEntry(transaction, activity);
-  }
+const restoreState = (context, entry, { state, pauses }) =>
+  saveTiming(context, {
+    ...entry,
+    state,
+    endAt: null,
+    pauses: clipPauses(pauses, entry.startAt, null),
+  });
 
-  const { state, startAt, pauses } = openEntry;
-  await saveTiming(context, { ...entry, state, startAt, pauses, endAt: null });
+const undoResume = async (context, pausedEntry) => {
+  const entry = await findEntry(context.transaction, pausedEntry.id);
+  if (entry?.state === 'running') {
+    await restoreState(context, entry, pausedEntry);
+  }
 };
 
-/** Reverses a TimerStop. Idempotent. */
+const reopenEntry = async (context, previousEntry) => {
+  const { transaction } = context;
+  const entry = await requireEntry(transaction, previousEntry.id);
+  if (!isOpen(entry)) {
+    const activity = await requireActivity(transaction, entry.activityId);
+    await assertNoOpenEntry(transaction, activity);
+    await restoreState(context, entry, previousEntry);
+  }
+};
+
+/** Reverses a TimerStop, and keeps the edits that followed it. Idempotent. */
 export const undoStop = async (context, timerStop) => {
   const { previousEntry, startedEntry, pausedEntry } = timerStop;
   if (startedEntry) {
     await deleteEntry(context, { entryId: startedEntry.id });
   }
   if (pausedEntry) {
-    await restoreTiming(context, pausedEntry);
+    await undoResume(context, pausedEntry);
   }
-  await restoreTiming(context, previousEntry);
+  await reopenEntry(context, previousEntry);
 };
 
 /** Turns a logged moment into a timer that runs from the moment's time. */
@@ -133,7 +151,7 @@ export const convertMomentToTimer = async (context, { entryId }) => {
     return entry;
   }
 
-  const { activity } = await requireActivity(transaction, entry.activityId);
+  const activity = await requireActivity(transaction, entry.activityId);
   await assertNoOpenEntry(transaction, activity);
   return saveTiming(context, { ...entry, ...getRunningProperties(activity) });
 };

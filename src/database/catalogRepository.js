@@ -2,6 +2,7 @@ import { createCatalog } from '../domain/catalog';
 import {
   defineTable,
   findRecord,
+  selectRecordLists,
   selectRecords,
   upsertRecords,
 } from './records';
@@ -50,21 +51,32 @@ export const QUICK_ACTION_TABLE = defineTable('quick_actions', {
   slot: 'scalar',
 });
 
-export const readCatalog = async transaction => {
-  const selectSorted = (table, column) =>
-    selectRecords(
-      transaction,
-      table,
-      `SELECT * FROM ${table.name} ORDER BY ${column}, rowid`,
-    );
+const createSortedQuery = (table, column) => ({
+  table,
+  sql: `SELECT * FROM ${table.name} ORDER BY ${column}, rowid`,
+});
 
-  return createCatalog({
-    groups: await selectSorted(GROUP_TABLE, 'sort_order'),
-    activities: await selectSorted(ACTIVITY_TABLE, 'sort_order'),
-    fields: await selectSorted(FIELD_TABLE, 'sort_order'),
-    quickActions: await selectSorted(QUICK_ACTION_TABLE, 'slot'),
-  });
+export const readCatalog = async transaction => {
+  const [groups, activities, fields, quickActions] = await selectRecordLists(
+    transaction,
+    [
+      createSortedQuery(GROUP_TABLE, 'sort_order'),
+      createSortedQuery(ACTIVITY_TABLE, 'sort_order'),
+      createSortedQuery(FIELD_TABLE, 'sort_order'),
+      createSortedQuery(QUICK_ACTION_TABLE, 'slot'),
+    ],
+  );
+  return createCatalog({ groups, activities, fields, quickActions });
 };
+
+/** Archived fields are included. */
+export const listFields = (transaction, groupId) =>
+  selectRecords(
+    transaction,
+    FIELD_TABLE,
+    'SELECT * FROM fields WHERE group_id = ? ORDER BY sort_order',
+    [groupId],
+  );
 
 export const findActivity = (transaction, activityId) =>
   findRecord(transaction, ACTIVITY_TABLE, 'id = ?', [activityId]);

@@ -33,12 +33,12 @@ export const TOMBSTONE_TABLE = defineTable('entry_tombstones', {
   deletedAt: 'scalar',
 });
 
-const getSearchText = ({ note, values }) => {
-  const texts = [note, ...Object.values(values)].filter(
-    value => typeof value === 'string' && value !== '',
-  );
-  return normalizeSearchText(texts.join('\n'));
-};
+// A search term has no line break, so it cannot match across two texts.
+const getSearchText = ({ note, values }) =>
+  [note, ...Object.values(values)]
+    .filter(value => typeof value === 'string' && value !== '')
+    .map(normalizeSearchText)
+    .join('\n');
 
 export const upsertEntries = (transaction, entries) =>
   upsertRecords(

@@ -53,13 +53,26 @@ export const defineTable = (name, propertyTypes) => {
   };
 };
 
+const getRecordsSql = (table, sql) =>
+  `SELECT json_group_array(${table.recordSql}) AS records FROM (${sql})`;
+
 /** Returns the records for `sql`, which selects every column of `table`. */
 export const selectRecords = async (transaction, table, sql, parameters) => {
   const [{ records }] = await transaction.execute(
-    `SELECT json_group_array(${table.recordSql}) AS records FROM (${sql})`,
+    getRecordsSql(table, sql),
     parameters,
   );
   return JSON.parse(records);
+};
+
+/** Returns the records for each `{ table, sql }` of `queries`, in one statement. */
+export const selectRecordLists = async (transaction, queries) => {
+  const rows = await transaction.execute(
+    queries
+      .map(({ table, sql }) => getRecordsSql(table, sql))
+      .join(' UNION ALL '),
+  );
+  return rows.map(({ records }) => JSON.parse(records));
 };
 
 /** Returns the first record of `table` that matches `condition`, or null. */

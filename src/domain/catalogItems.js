@@ -1,4 +1,5 @@
 import { isActive } from './catalog';
+import { collapseWhitespace } from './text';
 
 export const isArchived = item => !isActive(item);
 
@@ -9,7 +10,7 @@ export const assignSortOrder = items =>
 
 /** Trims `name`, and collapses the line breaks and spaces of pasted text. */
 export const normalizeName = name =>
-  name.normalize('NFC').replace(/\s+/g, ' ').trim();
+  collapseWhitespace(name.normalize('NFC')).trim();
 
 export const isSameName = (first, second) =>
   normalizeName(first).toLowerCase() === normalizeName(second).toLowerCase();

@@ -1,13 +1,4 @@
-import { clipIntervals } from './intervals';
-
-const clipPauses = (pauses, startAt, endAt) =>
-  clipIntervals(
-    pauses.map(pause => ({ ...pause, endAt: pause.endAt ?? Infinity })),
-    startAt,
-    endAt ?? Infinity,
-  ).map(pause =>
-    pause.endAt === Infinity ? { ...pause, endAt: null } : pause,
-  );
+import { clipPauses } from './timers';
 
 /**
  * Sets the bounds of `entry` and clips its pauses to them. An omitted bound is

@@ -49,11 +49,17 @@ const getChoiceError = (value, { options }) =>
         `value must be the id of an active option, received ${value}`,
       );
 
+// A field's kind can change before it is saved, after a preset was set for it.
+const createKindError = ({ id, kind }) =>
+  new AppError('VALUE_KIND_MISMATCH', `field ${id} requires a ${kind} value`);
+
 const VALIDATORS = {
   number: getNumberError,
   choice: getChoiceError,
-  text: getTextError,
-  photo: () => null,
+  text: (value, field) =>
+    typeof value === 'string' ? getTextError(value) : createKindError(field),
+  photo: (value, field) =>
+    Array.isArray(value) ? null : createKindError(field),
 };
 
 export const isRequiredField = field => field.required && isActive(field);
@@ -73,6 +79,15 @@ export const getFieldValueError = (field, value) => {
       })
     : null;
 };
+
+/** Returns those of `values` that are valid for one of `fields`. */
+export const filterValidValues = (values, fields) =>
+  Object.fromEntries(
+    fields
+      .filter(field => field.id in values)
+      .filter(field => getFieldValueError(field, values[field.id]) === null)
+      .map(field => [field.id, values[field.id]]),
+  );
 
 export const listMissingFields = (entry, group) =>
   group.fields.filter(

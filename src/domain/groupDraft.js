@@ -1,5 +1,6 @@
 import { isActive } from './catalog';
 import { assignSortOrder, findById } from './catalogItems';
+import { filterValidValues } from './fieldValidation';
 
 /**
  * @typedef {object} GroupDraft The editable part of a Group. Its lists hold only
@@ -63,12 +64,6 @@ const mergeFields = (savedFields, draftFields, now) => {
   return mergeItems(savedFields, draftFields.map(mergeOptions), now);
 };
 
-// The preset of an archived field is kept, so that restoring the field restores it.
-const selectPresets = (presetValues, fields) =>
-  Object.fromEntries(
-    Object.entries(presetValues).filter(([id]) => findById(fields, id)),
-  );
-
 /** Returns the catalog records that result from applying `draft` to `group`. */
 export const applyGroupDraft = (group, draft, now) => {
   const { id: groupId, name, color, icon } = draft;
@@ -86,7 +81,8 @@ export const applyGroupDraft = (group, draft, now) => {
     quickActions: draft.quickActions.map((quickAction, index) => ({
       ...quickAction,
       groupId,
-      presetValues: selectPresets(quickAction.presetValues, fields),
+      // Archived fields are included, so that restoring one restores its preset.
+      presetValues: filterValidValues(quickAction.presetValues, fields),
       slot: index + 1,
     })),
   };

@@ -1,13 +1,10 @@
 import { bisector, range } from 'd3-array';
-import { normalizeSearchText } from './text';
+import { collapseWhitespace, normalizeSearchText } from './text';
 
 const MAX_LEADING_CODE_POINTS = 32;
 const MAX_TRAILING_CODE_POINTS = 160;
 
-const collapseWhitespace = text => text.replace(/\s+/g, ' ');
-
-export const getSearchTerm = input =>
-  collapseWhitespace(normalizeSearchText(input)).trim();
+export const getSearchTerm = input => normalizeSearchText(input).trim();
 
 /** Normalisation changes lengths, so the indexes of a match are mapped back. */
 const findMatchRange = (codePoints, term) => {

@@ -23,10 +23,14 @@ const EQUIVALENT_CHARACTERS = new RegExp(
 /** Length limits count code points, so an astral character counts once. */
 export const countCodePoints = text => Array.from(text).length;
 
-/** Removes case and accents. Stored `search_text` columns depend on it. */
+export const collapseWhitespace = text => text.replace(/\s+/g, ' ');
+
+/**
+ * Removes case, accents and line breaks. The `search_text` columns store its
+ * result, so a change to it needs a migration.
+ */
 export const normalizeSearchText = text =>
-  text
-    .normalize('NFKD')
+  collapseWhitespace(text.normalize('NFKD'))
     .replace(COMBINING_MARKS, '')
     .toLowerCase()
     .replace(EQUIVALENT_CHARACTERS, character => SEARCH_EQUIVALENTS[character]);

@@ -30,13 +30,19 @@ export const getActiveIntervals = (timer, untilAt) => {
 export const getActiveMs = (timer, now) =>
   sumDurations(getActiveIntervals(timer, now));
 
+/** An open pause ends at `endAt`, and stays open if that is null. */
+export const clipPauses = (pauses, startAt, endAt) =>
+  clipIntervals(
+    pauses.map(pause => ({ ...pause, endAt: pause.endAt ?? Infinity })),
+    startAt,
+    endAt ?? Infinity,
+  ).map(pause =>
+    pause.endAt === Infinity ? { ...pause, endAt: null } : pause,
+  );
+
 /** Returns the pauses as closed intervals, up to `untilAt`. */
 export const getPauseIntervals = (timer, untilAt) =>
-  clipIntervals(
-    timer.pauses.map(pause => ({ ...pause, endAt: pause.endAt ?? untilAt })),
-    timer.startAt,
-    untilAt,
-  );
+  clipPauses(timer.pauses, timer.startAt, untilAt);
 
 /**
  * Returns the instant at which the active time reaches `limitMs`, or null if
@@ -93,3 +99,14 @@ export const applyEnd = (timer, state, endAt) => ({
 /** Ends the timer on the user's request. `endAt` is always after `startAt`. */
 export const applyStop = (timer, state, now) =>
   applyEnd(timer, state, Math.max(getEventTime(timer, now), timer.startAt + 1));
+
+/**
+ * Returns `entry` itself unless it has reached its limit. An auto-stop keeps
+ * `updatedAt`, so that an earlier pause on an offline watch still wins the merge.
+ */
+export const applyElapsedAutoStop = (entry, now) => {
+  const deadline = getAutoStopDeadline(entry);
+  return deadline !== null && deadline <= (entry.endAt ?? now)
+    ? applyEnd(entry, 'autoStopped', deadline)
+    : entry;
+};

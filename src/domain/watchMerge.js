@@ -1,4 +1,4 @@
-import { applyEnd, getAutoStopDeadline } from './timers';
+import { applyEnd } from './timers';
 
 export const isNewerVersion = (record, otherRecord) =>
   record.updatedAt === otherRecord.updatedAt
@@ -10,14 +10,6 @@ export const applyWatchTiming = (
   entry,
   { kind, state, startAt, endAt, pauses, updatedAt, deviceId },
 ) => ({ ...entry, kind, state, startAt, endAt, pauses, updatedAt, deviceId });
-
-/** A record can arrive long after its timer reached the auto-stop limit. */
-export const applyElapsedAutoStop = (entry, now) => {
-  const deadline = getAutoStopDeadline(entry);
-  return deadline !== null && deadline <= (entry.endAt ?? now)
-    ? applyEnd(entry, 'autoStopped', deadline)
-    : entry;
-};
 
 /**
  * Ends the earlier of two open timers where the later starts, and returns them

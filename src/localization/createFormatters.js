@@ -16,7 +16,6 @@ const DAY_FIRST_PATTERNS = {
   fullWithYear: 'weekday day month year',
   medium: 'shortWeekday day month',
   mediumWithYear: 'shortWeekday day shortMonth year',
-  dayMonth: 'day month',
   short: 'day shortMonth',
   shortWithYear: 'day shortMonth year',
   monthYear: 'month year',
@@ -31,7 +30,6 @@ const MONTH_FIRST_PATTERNS = {
   fullWithYear: 'weekday, month day, year',
   medium: 'shortWeekday, month day',
   mediumWithYear: 'shortWeekday, shortMonth day, year',
-  dayMonth: 'month day',
   short: 'shortMonth day',
   shortWithYear: 'shortMonth day, year',
 };

@@ -1,25 +1,39 @@
-import { saveCalendarDay } from '../commands/calendarCommands';
-import { findCalendarDay } from '../database/calendarDayRepository';
+import {
+  findCalendarDay,
+  upsertCalendarDays,
+} from '../database/calendarDayRepository';
 import { listTrackedOccurrences } from '../database/listTrackedOccurrences';
 import { sortEvents, summarizeEvents } from '../domain/calendarEvents';
 import { getLocalDate, getLocalDay } from '../domain/localTime';
-import { databaseApi, defineDatabaseQuery } from './databaseApi';
-import { executeCommand } from './executeCommand';
+import {
+  databaseApi,
+  defineDatabaseQuery,
+  invalidateDatabaseQueries,
+} from './databaseApi';
 import { defineExternalQuery, externalApi } from './externalApi';
 import { runInBackground } from './runInBackground';
-import { runInTransaction } from './runInTransaction';
 
-// Events are read on every foreground, and a command reloads every database query.
-const saveCalendarDayIfChanged = calendarDay => async dispatch => {
-  const storedDay = await dispatch(
-    runInTransaction(({ transaction }) =>
-      findCalendarDay(transaction, calendarDay.date),
-    ),
-  );
-  if (JSON.stringify(storedDay) !== JSON.stringify(calendarDay)) {
-    await dispatch(executeCommand(saveCalendarDay, calendarDay));
+/** Resolves to whether it wrote. Most foreground events find the same counts. */
+const upsertIfChanged = async (transaction, calendarDay) => {
+  const storedDay = await findCalendarDay(transaction, calendarDay.date);
+  const hasChanged = JSON.stringify(storedDay) !== JSON.stringify(calendarDay);
+  if (hasChanged) {
+    await upsertCalendarDays(transaction, [calendarDay]);
   }
+  return hasChanged;
 };
+
+// Not a command, because a command counts as a change for the backup reminder.
+const saveCalendarDay =
+  calendarDay =>
+  async (dispatch, _getState, { database }) => {
+    const hasChanged = await database.runTransaction(transaction =>
+      upsertIfChanged(transaction, calendarDay),
+    );
+    if (hasChanged) {
+      dispatch(invalidateDatabaseQueries());
+    }
+  };
 
 // The argument's todayDate and timeZone are only a cache key. A refetch on
 // foreground can still carry yesterday's date, so the day comes from the clock.
@@ -39,7 +53,7 @@ const readTodayEvents = async (
 
   runInBackground(
     'saveCalendarDay',
-    dispatch(saveCalendarDayIfChanged(summarizeEvents(day, events))),
+    dispatch(saveCalendarDay(summarizeEvents(day, events))),
   );
   return sortEvents(events);
 };

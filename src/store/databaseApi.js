@@ -1,7 +1,6 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { readCatalog } from '../database/catalogRepository';
 import { listEntriesInRange } from '../database/entryRepository';
-import { readActiveState } from '../database/readActiveState';
 import { getQueryResult } from './getQueryResult';
 import { runInTransaction } from './runInTransaction';
 
@@ -42,16 +41,11 @@ export const databaseApi = createApi({
     getCatalog: defineDatabaseQuery(builder, ({ transaction }) =>
       readCatalog(transaction),
     ),
-    getActiveState: defineDatabaseQuery(builder, readActiveState),
     getEntryRange: defineDatabaseQuery(builder, readEntryRange),
   }),
 });
 
-export const {
-  useGetActiveStateQuery,
-  useGetCatalogQuery,
-  useGetEntryRangeQuery,
-} = databaseApi;
+export const { useGetCatalogQuery, useGetEntryRangeQuery } = databaseApi;
 
 export const invalidateDatabaseQueries = () =>
   databaseApi.util.invalidateTags([DATABASE_TAG]);

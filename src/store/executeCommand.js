@@ -23,9 +23,12 @@ const recordChangeSinceBackup =
   };
 
 /**
- * The path of every write. Runs `command(context, input)` in a transaction, after
- * expired timers, and resolves to its result. Transactions are serial, so two
- * commands never interleave.
+ * Runs `command(context, input)` in a transaction, after expired timers, and
+ * resolves to its result. Transactions are serial, so two commands never
+ * interleave.
+ *
+ * Queries and side effects are refreshed even if no row changed: the time or zone
+ * can differ on foreground, and a repeated watch batch needs its acknowledgement.
  */
 export const executeCommand = (command, input) => async dispatch => {
   const { result, hasChanges } = await dispatch(
@@ -51,5 +54,5 @@ export const executeCommand = (command, input) => async dispatch => {
   return result;
 };
 
-/** Takes the path of a write without a command of its own. */
+/** Completes expired timers, then refreshes queries and side effects. */
 export const applyDeadlines = () => executeCommand(() => null);

@@ -1,6 +1,7 @@
 /** Converts the outcome of `promise` to the result of an RTK Query `queryFn`. */
 export const getQueryResult = promise =>
   promise.then(
-    data => ({ data }),
+    // Immer traverses and freezes every record of a result that is not frozen.
+    data => ({ data: Object.freeze(data) }),
     ({ code, message }) => ({ error: { code, message } }),
   );

@@ -9,12 +9,16 @@ export const settingsSlice = createSlice({
   reducers: { settingsChanged: (_settings, action) => action.payload },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+const { settingsChanged } = settingsSlice.actions;
 
-export const readStoredSettings = keyValueStorage => ({
-  ...DEFAULT_SETTINGS,
-  ...keyValueStorage.getItem(STORAGE_KEY),
-});
+export const readStoredSettings = keyValueStorage => {
+  const storedSettings = keyValueStorage.getItem(STORAGE_KEY) ?? {};
+  return {
+    ...DEFAULT_SETTINGS,
+    ...storedSettings,
+    focus: { ...DEFAULT_SETTINGS.focus, ...storedSettings.focus },
+  };
+};
 
 /** Stores `changes` first, so that a failed write changes nothing. */
 export const updateSettings =

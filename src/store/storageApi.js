@@ -1,12 +1,10 @@
 import { readStorageSummary } from '../database/readStorageSummary';
 import { databaseApi, defineDatabaseQuery } from './databaseApi';
 
-const storageApi = databaseApi.injectEndpoints({
+export const { useGetStorageSummaryQuery } = databaseApi.injectEndpoints({
   endpoints: builder => ({
     getStorageSummary: defineDatabaseQuery(builder, ({ transaction }) =>
       readStorageSummary(transaction),
     ),
   }),
 });
-
-export const { useGetStorageSummaryQuery } = storageApi;

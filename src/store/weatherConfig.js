@@ -1,5 +1,5 @@
 import { AppError } from '../domain/AppError';
-import { deleteOtherPositions } from '../weather/weatherCache';
+import { deleteUnusedDays } from '../weather/weatherCache';
 import { requestPermission } from './requestPermission';
 import { updateSettings } from './settingsSlice';
 
@@ -8,7 +8,7 @@ export const setWeatherConfig =
   weatherConfig =>
   (dispatch, _getState, { keyValueStorage }) => {
     dispatch(updateSettings({ weatherConfig }));
-    deleteOtherPositions(keyValueStorage, weatherConfig);
+    deleteUnusedDays(keyValueStorage, weatherConfig);
   };
 
 export const setWeatherToCurrentPosition =

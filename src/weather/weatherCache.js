@@ -1,7 +1,11 @@
+import { difference } from 'd3-array';
 import { DAY_MS, HOUR_MS, HOURS_PER_DAY } from '../domain/durations';
 import { parseDate } from '../domain/localTime';
 
 const KEY_PREFIX = 'weather:';
+
+// MMKV decrypts all of its values on launch, and a day has about 3 KB.
+const MAX_CACHED_DAY_COUNT = 730;
 
 // Models revise recent hours, and the archive fills missing ones within a week.
 const REVISION_PERIOD_MS = 6 * HOUR_MS;
@@ -16,15 +20,22 @@ export const readCachedDay = (keyValueStorage, position, date) =>
 export const writeCachedDay = (keyValueStorage, position, date, cachedDay) =>
   keyValueStorage.setItem(getPositionPrefix(position) + date, cachedDay);
 
-/** `position` is null to delete the whole cache. */
-export const deleteOtherPositions = (keyValueStorage, position) =>
-  keyValueStorage
+/** Keeps only the latest days of `position`, and none if that is null. */
+export const deleteUnusedDays = (keyValueStorage, position) => {
+  const keys = keyValueStorage
     .listKeys()
-    .filter(key => key.startsWith(KEY_PREFIX))
+    .filter(key => key.startsWith(KEY_PREFIX));
+  const retainedKeys = keys
     .filter(
-      key => position === null || !key.startsWith(getPositionPrefix(position)),
+      key => position !== null && key.startsWith(getPositionPrefix(position)),
     )
-    .forEach(key => keyValueStorage.removeItem(key));
+    .sort()
+    .slice(-MAX_CACHED_DAY_COUNT);
+
+  for (const key of difference(keys, retainedKeys)) {
+    keyValueStorage.removeItem(key);
+  }
+};
 
 const isComplete = samples =>
   samples.length === HOURS_PER_DAY &&
@@ -32,7 +43,8 @@ const isComplete = samples =>
 
 /** A day with provisional hours is fetched at most once in each clock hour. */
 export const needsFetch = (date, cachedDay, now) => {
-  if (cachedDay === null) {
+  // A day that was fetched while the clock was ahead can contain forecasts.
+  if (cachedDay === null || cachedDay.fetchedAt > now) {
     return true;
   }
   const { fetchedAt, samples } = cachedDay;

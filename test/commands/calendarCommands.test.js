@@ -14,17 +14,14 @@ beforeEach(async () => {
   testContext = await createTestContext({ records: BASIC_CATALOG });
 });
 
-const trackAsMeeting = properties =>
+const trackWithName = (activityName, eventProperties) =>
   testContext.runCommand(trackCalendarEvent, {
-    event: buildCalendarEvent(properties),
-    target: { activityId: 'meeting' },
-  });
-
-const trackWithName = activityName =>
-  testContext.runCommand(trackCalendarEvent, {
-    event: buildCalendarEvent(),
+    event: buildCalendarEvent(eventProperties),
     target: { groupId: 'group', activityName },
   });
+
+const trackAsMeeting = eventProperties =>
+  trackWithName('Meeting', eventProperties);
 
 describe('trackCalendarEvent', () => {
   it.each([

@@ -1,5 +1,3 @@
-import { saveGroup } from '../../src/commands/saveGroup';
-import { createGroupDraft } from '../../src/domain/groupDraft';
 import {
   buildActivity,
   buildEntry,
@@ -9,7 +7,11 @@ import {
   parseTime,
 } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
-import { FULL_CATALOG, listGroups } from '../support/groupFixtures';
+import {
+  FULL_CATALOG,
+  listGroups,
+  saveGroupChanges,
+} from '../support/groupFixtures';
 
 const [DEEP_WORK, COFFEE, MEETING] = FULL_CATALOG.activities;
 const [AMOUNT, WHERE] = FULL_CATALOG.fields;
@@ -23,21 +25,11 @@ const ESPRESSO = buildQuickAction({
 const createGroupContext = records =>
   createTestContext({ records: { ...FULL_CATALOG, ...records } });
 
-/** Saves the stored group with `changes`, and resolves to it as stored. */
-const saveChanges = async (testContext, changes) => {
-  const [group] = await listGroups(testContext);
-  await testContext.runCommand(saveGroup, {
-    ...createGroupDraft(group),
-    ...changes,
-  });
-  return (await listGroups(testContext))[0];
-};
-
 describe('saveGroup', () => {
   it('sorts a new group after the existing groups', async () => {
     const testContext = await createGroupContext();
 
-    await saveChanges(testContext, {
+    await saveGroupChanges(testContext, {
       id: 'new',
       activities: [],
       fields: [],
@@ -56,13 +48,13 @@ describe('saveGroup', () => {
     ["Mum's; DROP TABLE entries", "Mum's; DROP TABLE entries"],
     ['2027', '2027'],
   ])('stores the name %j as %j', async (name, expected) => {
-    const group = await saveChanges(await createGroupContext(), { name });
+    const group = await saveGroupChanges(await createGroupContext(), { name });
 
     expect(group.name).toBe(expected);
   });
 
   it.each([1, 1440])('accepts autoStopMinutes %d', async autoStopMinutes => {
-    const { activities } = await saveChanges(await createGroupContext(), {
+    const { activities } = await saveGroupChanges(await createGroupContext(), {
       activities: [{ ...COFFEE, autoStopMinutes }],
     });
 
@@ -72,7 +64,7 @@ describe('saveGroup', () => {
   it.each([0, 1441, 2.5])(
     'rejects autoStopMinutes %d',
     async autoStopMinutes => {
-      const promise = saveChanges(await createGroupContext(), {
+      const promise = saveGroupChanges(await createGroupContext(), {
         activities: [{ ...COFFEE, autoStopMinutes }],
       });
 
@@ -119,7 +111,7 @@ describe('saveGroup', () => {
       'no longer fits Where',
     ],
   ])('rejects %s', async (_description, changes, reason) => {
-    const promise = saveChanges(await createGroupContext(), changes);
+    const promise = saveGroupChanges(await createGroupContext(), changes);
 
     await expect(promise).rejects.toMatchObject({
       code: 'GROUP_INVALID',
@@ -128,7 +120,7 @@ describe('saveGroup', () => {
   });
 
   it('rejects a changed kind of a saved field', async () => {
-    const promise = saveChanges(await createGroupContext(), {
+    const promise = saveGroupChanges(await createGroupContext(), {
       fields: [{ ...AMOUNT, kind: 'text' }],
       quickActions: [],
     });
@@ -137,7 +129,7 @@ describe('saveGroup', () => {
   });
 
   it('archives an omitted activity', async () => {
-    const { activities } = await saveChanges(await createGroupContext(), {
+    const { activities } = await saveGroupChanges(await createGroupContext(), {
       activities: [MEETING, COFFEE],
     });
 
@@ -156,7 +148,7 @@ describe('saveGroup', () => {
       ],
     });
 
-    await saveChanges(testContext, { activities: [COFFEE, MEETING] });
+    await saveGroupChanges(testContext, { activities: [COFFEE, MEETING] });
 
     expect(await testContext.listEntries()).toMatchObject([
       { activityId: 'deep-work', state: 'stopped', endAt: parseTime('14:30') },
@@ -169,7 +161,9 @@ describe('saveGroup', () => {
       activities: [buildActivity({ archivedAt: 5 }), COFFEE],
     });
 
-    const { activities } = await saveChanges(testContext, { name: 'Renamed' });
+    const { activities } = await saveGroupChanges(testContext, {
+      name: 'Renamed',
+    });
 
     expect(activities[1]).toMatchObject({ id: 'deep-work', archivedAt: 5 });
   });
@@ -179,7 +173,7 @@ describe('saveGroup', () => {
       activities: [{ ...COFFEE, calendarEventId: 'review' }],
     });
 
-    const { activities } = await saveChanges(testContext, {
+    const { activities } = await saveGroupChanges(testContext, {
       activities: [{ ...COFFEE, name: 'Tea' }],
     });
 
@@ -189,7 +183,7 @@ describe('saveGroup', () => {
   });
 
   it('archives an omitted option under its id', async () => {
-    const { fields } = await saveChanges(await createGroupContext(), {
+    const { fields } = await saveGroupChanges(await createGroupContext(), {
       fields: [{ ...WHERE, options: [WHERE.options[1]] }],
     });
 
@@ -208,29 +202,11 @@ describe('saveGroup', () => {
       entries: [buildMoment({ values: { amount: 900 } })],
     });
 
-    await saveChanges(testContext, { fields });
+    await saveGroupChanges(testContext, { fields });
 
     expect(await testContext.listEntries()).toMatchObject([
       { values: { amount: 900 } },
     ]);
-  });
-
-  it('keeps the presets of archived fields', async () => {
-    const { quickActions } = await saveChanges(await createGroupContext(), {
-      fields: [],
-    });
-
-    expect(quickActions[0].presetValues).toEqual({ amount: 240, where: 2 });
-  });
-
-  it('drops the preset of a field that was never saved', async () => {
-    const { quickActions } = await saveChanges(await createGroupContext(), {
-      quickActions: [
-        { ...FLAT_WHITE, presetValues: { amount: 1, unsaved: 2 } },
-      ],
-    });
-
-    expect(quickActions[0].presetValues).toEqual({ amount: 1 });
   });
 
   it('swaps the slots of reordered quick actions', async () => {
@@ -238,7 +214,7 @@ describe('saveGroup', () => {
       quickActions: [FLAT_WHITE, ESPRESSO],
     });
 
-    const { quickActions } = await saveChanges(testContext, {
+    const { quickActions } = await saveGroupChanges(testContext, {
       quickActions: [ESPRESSO, FLAT_WHITE],
     });
 

@@ -1,5 +1,7 @@
+import { deleteEntry, updateEntry } from '../../src/commands/entryCommands';
 import {
   startTimer,
+  stopTimer,
   switchTimer,
   undoStop,
 } from '../../src/commands/timerCommands';
@@ -82,6 +84,39 @@ describe('undoStop', () => {
     expect(await app.listEntries()).toMatchObject([
       { state: 'running' },
       { state: 'paused', pauses: [buildInterval('09:20', null)] },
+    ]);
+  });
+
+  it.each([
+    ['stopped', stopTimer, ['running', 'stopped']],
+    ['deleted', deleteEntry, ['running']],
+  ])(
+    'leaves a resumed timer that has since been %s',
+    async (_change, command, expectedStates) => {
+      const { app, timerStop } = await switchToMeeting([
+        RUNNING_ENTRY,
+        PAUSED_MEETING,
+      ]);
+      await app.runCommand(command, { entryId: PAUSED_MEETING.id });
+
+      await app.runCommand(undoStop, timerStop);
+
+      const entries = await app.listEntries();
+      expect(entries.map(entry => entry.state)).toEqual(expectedStates);
+    },
+  );
+
+  it('keeps a start that was edited after the stop', async () => {
+    const { app, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
+    await app.runCommand(updateEntry, {
+      entryId: RUNNING_ENTRY.id,
+      changes: { startAt: parseTime('08:30') },
+    });
+
+    await app.runCommand(undoStop, timerStop);
+
+    expect(await app.listEntries()).toMatchObject([
+      buildInterval('08:30', null),
     ]);
   });
 

@@ -63,6 +63,8 @@ describe('matching', () => {
     ['cafe', 'CAFÉ', 'cake'],
     ['МОРЕ', 'море', 'гора'],
     ['5%', '5% done', '50 done'],
+    ['long walk', 'A long\nwalk', 'longwalk'],
+    ['long  walk', 'A long  walk', 'longwalk'],
     ['a_b', 'a_b', 'axb'],
     ["it's", 'It’s fine', 'its'],
     ['\\', 'a\\b', 'ab'],
@@ -77,6 +79,12 @@ describe('matching', () => {
       expect(await searchPages(input, { entries })).toEqual([['match']]);
     },
   );
+
+  it('does not match a phrase across a note and a text value', async () => {
+    const entries = [buildEntry({ note: 'long', values: { route: 'walk' } })];
+
+    expect(await searchPages('long walk', { entries })).toEqual([[]]);
+  });
 
   it('returns an entry once when its name and its note both match', async () => {
     const entries = [buildMoment({ id: 'match', note: 'Good coffee' })];

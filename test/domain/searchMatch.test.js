@@ -14,6 +14,7 @@ describe('getMatchExcerpt', () => {
     ['🌲🌲 pine 🌲', 'pine', ['🌲🌲 ', 'pine', ' 🌲']],
     ['오늘 커피 한잔', getSearchTerm('커피'), ['오늘 ', '커피', ' 한잔']],
     ['One\n\ntwo', 'two', ['One ', 'two', '']],
+    ['A long\n\nwalk home', 'long walk', ['A ', 'long walk', ' home']],
     ['No match', 'tea', ['', '', 'No match']],
   ])('splits %j at %j', (text, term, [before, match, after]) => {
     expect(getMatchExcerpt(text, term)).toEqual({ before, match, after });

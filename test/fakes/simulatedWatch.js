@@ -1,14 +1,12 @@
 import { createEntry, markTimingChanged } from '../../src/domain/entries';
 import {
+  applyElapsedAutoStop,
   applyPause,
   applyResume,
   applyStop,
   isOpen,
 } from '../../src/domain/timers';
-import {
-  applyElapsedAutoStop,
-  isNewerVersion,
-} from '../../src/domain/watchMerge';
+import { isNewerVersion } from '../../src/domain/watchMerge';
 import {
   getWatchRecord,
   WATCH_PROTOCOL_VERSION,

@@ -41,6 +41,10 @@ describe('getTodayEvents', () => {
     ]);
   });
 
+  it('does not start the backup reminder', () => {
+    expect(testContext.getState().settings.firstChangeSinceBackupAt).toBeNull();
+  });
+
   it('writes nothing when the events are unchanged', async () => {
     const initialChangeCount = await readChangeCount();
 

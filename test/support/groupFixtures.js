@@ -1,4 +1,6 @@
+import { saveGroup } from '../../src/commands/saveGroup';
 import { readCatalog } from '../../src/database/catalogRepository';
+import { createGroupDraft } from '../../src/domain/groupDraft';
 import { BASIC_CATALOG, buildField, buildQuickAction } from './builders';
 
 /** BASIC_CATALOG with a number field, a choice field and a preset for each. */
@@ -25,4 +27,14 @@ export const listGroups = async testContext => {
     readCatalog(transaction),
   );
   return groups;
+};
+
+/** Saves the first stored group with `changes`, and resolves to it as stored. */
+export const saveGroupChanges = async (testContext, changes) => {
+  const [group] = await listGroups(testContext);
+  await testContext.runCommand(saveGroup, {
+    ...createGroupDraft(group),
+    ...changes,
+  });
+  return (await listGroups(testContext))[0];
 };

@@ -4,7 +4,6 @@ import { upsertEntries } from '../../src/database/entryRepository';
 import { upsertFocusSessions } from '../../src/database/focusSessionRepository';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
 import { upsertReflections } from '../../src/database/reflectionRepository';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 
 /** Writes settings and records to `storage` before the app opens it. */
 export const seedStorage = async (storage, { settings = {}, records = {} }) => {
@@ -20,7 +19,6 @@ export const seedStorage = async (storage, { settings = {}, records = {} }) => {
   keyValueStorage.setItem('settings', {
     hasCompletedOnboarding: true,
     ...settings,
-    focus: { ...DEFAULT_SETTINGS.focus, ...settings.focus },
   });
 
   await migrateDatabase(database);

@@ -78,6 +78,16 @@ describe('loadWeather', () => {
     },
   );
 
+  it('fetches a day again that was cached while the clock was ahead', async () => {
+    app.setTime('2027-01-20T12:00');
+    await loadDates('2027-01-14', '2027-01-15');
+    app.setTime('14:30');
+
+    const { samples } = await loadDates('2027-01-14', '2027-01-15');
+
+    expect(samples.at(-1).at).toBe(parseTime('14:00'));
+  });
+
   it('uses the archive for days more than 92 days ago', async () => {
     await loadDates('2026-10-12', '2026-10-16');
 

@@ -3,8 +3,6 @@ export default [
     device_id TEXT NOT NULL,
     dataset_id TEXT NOT NULL
   ) STRICT`,
-  `INSERT INTO installation
-    VALUES (lower(hex(randomblob(16))), lower(hex(randomblob(16))))`,
 
   `CREATE TABLE activity_groups (
     id TEXT PRIMARY KEY,

@@ -2,6 +2,7 @@
  * `chartPrefs` can name a metric that was archived or deleted. Such a preference
  * is kept and ignored, so that a restored activity has its chart again.
  */
+import { moveItem } from '../../utils/moveItem';
 
 // These need no permission and no network request.
 const DEFAULT_CHART_PREFS = ['hoursLogged', 'moments', 'focusTime'].map(
@@ -35,5 +36,5 @@ export const moveChart = (chartPrefs, metricId, targetMetricId) => {
   const prefs = applyDefaults(chartPrefs);
   const fromIndex = prefs.findIndex(pref => pref.metric === metricId);
   const toIndex = prefs.findIndex(pref => pref.metric === targetMetricId);
-  return prefs.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, prefs[fromIndex]);
+  return moveItem(prefs, fromIndex, toIndex);
 };

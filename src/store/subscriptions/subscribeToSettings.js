@@ -1,13 +1,19 @@
 import { addListener } from '@reduxjs/toolkit';
 import { invalidateDatabaseQueries } from '../databaseApi';
 import { reconcileEffects } from '../reconcileEffects';
-import { settingsChanged } from '../settingsSlice';
 
-/** Database queries and side effects both receive the settings. */
+// The settings that a database query or a side effect reads.
+const OBSERVED_SETTING_NAMES = ['focus', 'showsNamesOnLockScreen'];
+
+const hasObservedChange = (_action, state, previousState) =>
+  OBSERVED_SETTING_NAMES.some(
+    name => state.settings[name] !== previousState.settings[name],
+  );
+
 export const subscribeToSettings = () => dispatch =>
   dispatch(
     addListener({
-      actionCreator: settingsChanged,
+      predicate: hasObservedChange,
       effect: () => {
         dispatch(invalidateDatabaseQueries());
         dispatch(reconcileEffects());
