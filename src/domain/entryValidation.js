@@ -23,10 +23,14 @@ const getOrderError = ({ startAt, endAt }) =>
 /**
  * The rules of the entry forms and commands. With `savedEntry`, only what differs
  * from it is validated, so an entry stays editable after its fields change.
+ * `validatesAllFields` also validates the unchanged field values.
  *
  * @returns {Array<{ path: string[], error: AppError }>}
  */
-export const listEntryErrors = (entry, { fields, savedEntry, now }) => {
+export const listEntryErrors = (
+  entry,
+  { fields, savedEntry, now, validatesAllFields = false },
+) => {
   const getFutureError = name =>
     entry[name] > now && entry[name] !== savedEntry?.[name]
       ? new AppError(
@@ -37,7 +41,9 @@ export const listEntryErrors = (entry, { fields, savedEntry, now }) => {
   const hasEnd = entry.kind === 'timed' && entry.endAt !== null;
   const changedFields = fields.filter(
     ({ id }) =>
-      !savedEntry || !isSameValue(entry.values[id], savedEntry.values[id]),
+      validatesAllFields ||
+      !savedEntry ||
+      !isSameValue(entry.values[id], savedEntry.values[id]),
   );
 
   return [

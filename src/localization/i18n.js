@@ -20,6 +20,10 @@ i18n.init({
   lng: 'en',
   resources: {},
   initAsync: false,
+  // Without explicit separators, i18next tests each key for natural language on
+  // every call.
+  keySeparator: '.',
+  nsSeparator: false,
   interpolation: { escapeValue: false },
 });
 
