@@ -25,16 +25,32 @@ export const findOpenFocusSession = transaction =>
       WHERE end_at IS NULL)`,
   );
 
-/** @param {{ clock: Clock, fromDate: string, toDate: string }} range */
+/**
+ * Includes the previous day, where a phase that ends exactly at midnight lies.
+ *
+ * @param {{ clock: Clock, fromDate: string, toDate: string }} range
+ */
 export const listFocusSessionsInRange = (transaction, range) =>
-  selectTimersInRange(transaction, FOCUS_SESSION_TABLE, range);
+  selectTimersInRange(transaction, FOCUS_SESSION_TABLE, {
+    ...range,
+    fromDate: addDays(range.fromDate, -1),
+  });
+
+/** Returns the focus phases that can fall on `date`, without breaks. */
+export const listFocusPhasesOnDate = async (transaction, { clock, date }) => {
+  const sessions = await selectTimersInRange(transaction, FOCUS_SESSION_TABLE, {
+    clock,
+    fromDate: date,
+    toDate: date,
+  });
+  return sessions.filter(session => session.phase === 'focus');
+};
 
 /** Counts the focus phases that completed on `date` in their own zones. */
 export const countCompletedSessions = async (transaction, { clock, date }) => {
-  // A phase that completes exactly at midnight lies on the previous day.
   const sessions = await listFocusSessionsInRange(transaction, {
     clock,
-    fromDate: addDays(date, -1),
+    fromDate: date,
     toDate: date,
   });
   return sessions.filter(

@@ -1,6 +1,6 @@
-import { HOURS_PER_DAY, MINUTE_MS, MINUTES_PER_HOUR } from './durations';
+import { HOURS, MINUTE_MS } from './durations';
 import { clipIntervals, getUnionMs } from './intervals';
-import { getTimestampAtMinute } from './localTime';
+import { getHourInterval } from './localTime';
 
 /** The occurrences of a recurring event share their `id`. */
 export const isSameOccurrence = (first, second) =>
@@ -35,10 +35,7 @@ export const getTrackedTiming = ({ isAllDay, startAt, endAt }, now) => {
  */
 export const summarizeEvents = (day, events) => {
   const timedEvents = events.filter(event => !event.isAllDay);
-  const hours = Array.from({ length: HOURS_PER_DAY }, (_, hour) => ({
-    startAt: getTimestampAtMinute(day, hour * MINUTES_PER_HOUR),
-    endAt: getTimestampAtMinute(day, (hour + 1) * MINUTES_PER_HOUR),
-  }));
+  const hours = HOURS.map(hour => getHourInterval(day, hour));
 
   const countEventStarts = ({ startAt, endAt }) =>
     timedEvents.filter(

@@ -1,12 +1,22 @@
 import { group } from 'd3-array';
 import { MINUTES_PER_HOUR } from './durations';
 import { clipIntervals, getUnionMs } from './intervals';
-import { getTimestampAtMinute } from './localTime';
+import { getMinuteRange, getTimestampAtMinute } from './localTime';
 
 const AFTERNOON_START_MINUTE = 12 * MINUTES_PER_HOUR;
 const EVENING_START_MINUTE = 18 * MINUTES_PER_HOUR;
 
 export const isMomentSlice = slice => slice.record.kind === 'moment';
+
+export const isStartSlice = ({ record, day }) =>
+  record.startAt >= day.startAt && record.startAt < day.endAt;
+
+/** Returns the wall-clock ranges of `slices`. A moment's range has no length. */
+export const listMinuteRanges = slices =>
+  slices.flatMap(slice => {
+    const intervals = isMomentSlice(slice) ? [slice.record] : slice.intervals;
+    return intervals.map(interval => getMinuteRange(slice.day, interval));
+  });
 
 /** Returns the logged time of `slices`. Overlapping time counts once. */
 export const getTotalMs = slices =>

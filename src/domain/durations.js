@@ -6,6 +6,9 @@ export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;
 export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 
+/** The wall-clock hours, 0 to 23. */
+export const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
+
 export const floorToMinute = timestampMs =>
   Math.floor(timestampMs / MINUTE_MS) * MINUTE_MS;
 

@@ -3,9 +3,9 @@ import {
   getTotalMs,
   groupSlicesByGroup,
   isMomentSlice,
+  listMinuteRanges,
   summarizeSlices,
 } from './dayTotals';
-import { getMinuteRange } from './localTime';
 
 /** Returns the groups that have any of `slices`, in display order. */
 const listGroupSlices = (slices, catalog) => {
@@ -55,9 +55,6 @@ export const listRingRanges = (slices, catalog) => {
 
   return listGroupSlices(visibleSlices, catalog).map(item => ({
     group: item.group,
-    ranges: item.slices.flatMap(slice => {
-      const intervals = isMomentSlice(slice) ? [slice.record] : slice.intervals;
-      return intervals.map(interval => getMinuteRange(slice.day, interval));
-    }),
+    ranges: listMinuteRanges(item.slices),
   }));
 };

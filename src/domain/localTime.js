@@ -6,7 +6,13 @@
  * A date is a 'YYYY-MM-DD' string. A wall time is a local date and time encoded
  * as the Unix milliseconds of the same reading in UTC.
  */
-import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY } from './durations';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+} from './durations';
 
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
@@ -30,6 +36,15 @@ export const listDates = (fromDate, toDate) =>
 
 const getOffsetMs = (clock, timeZone, timestampMs) =>
   clock.getUtcOffsetMinutes(timeZone, timestampMs) * MINUTE_MS;
+
+/** For an unknown zone, a Clock either throws or returns no number. */
+export const isKnownTimeZone = (clock, timeZone) => {
+  try {
+    return Number.isFinite(clock.getUtcOffsetMinutes(timeZone, 0));
+  } catch {
+    return false;
+  }
+};
 
 export const getWallTime = (clock, timeZone, timestampMs) =>
   timestampMs + getOffsetMs(clock, timeZone, timestampMs);
@@ -113,6 +128,12 @@ export const getTimestampAtMinute = (day, minuteOfDay) =>
     day.offsets,
     day.midnightWallTime + Math.round(minuteOfDay * MINUTE_MS),
   );
+
+/** A skipped `hour` is empty, and a repeated one covers both occurrences. */
+export const getHourInterval = (day, hour) => ({
+  startAt: getTimestampAtMinute(day, hour * MINUTES_PER_HOUR),
+  endAt: getTimestampAtMinute(day, (hour + 1) * MINUTES_PER_HOUR),
+});
 
 /** Returns the fractional wall-clock minute of `day`, clamped to 0 to 1440. */
 export const getMinuteOfDay = ({ offsets, midnightWallTime }, timestampMs) => {

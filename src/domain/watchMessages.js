@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MINUTES_PER_DAY } from './durations';
+import { isKnownTimeZone } from './localTime';
 
 // docs/watch-protocol.md defines these messages.
 export const WATCH_PROTOCOL_VERSION = 1;
@@ -77,8 +78,8 @@ const batchSchema = z.object({
 });
 
 // Every later read of an entry resolves its zone, and would fail on this one.
-const assertKnownTimeZone = (clock, { timeZone, startAt }) => {
-  if (!Number.isFinite(clock.getUtcOffsetMinutes(timeZone, startAt))) {
+const assertKnownTimeZone = (clock, { timeZone }) => {
+  if (!isKnownTimeZone(clock, timeZone)) {
     throw new RangeError(`timeZone must be an IANA name, received ${timeZone}`);
   }
 };

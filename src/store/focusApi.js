@@ -1,6 +1,6 @@
 import {
   countCompletedSessions,
-  listFocusSessionsInRange,
+  listFocusPhasesOnDate,
 } from '../database/focusSessionRepository';
 import { readActiveState } from '../database/readActiveState';
 import { databaseApi, defineDatabaseQuery } from './databaseApi';
@@ -15,17 +15,12 @@ import { databaseApi, defineDatabaseQuery } from './databaseApi';
 /** @returns {Promise<FocusDay>} */
 const readFocusDay = async (context, date) => {
   const { transaction, clock } = context;
-  const sessions = await listFocusSessionsInRange(transaction, {
-    clock,
-    fromDate: date,
-    toDate: date,
-  });
 
   return {
     ...(await readActiveState(context)),
     date,
     completedCount: await countCompletedSessions(transaction, { clock, date }),
-    focusPhases: sessions.filter(session => session.phase === 'focus'),
+    focusPhases: await listFocusPhasesOnDate(transaction, { clock, date }),
   };
 };
 

@@ -1,4 +1,4 @@
-import { listFocusSessionsInRange } from '../database/focusSessionRepository';
+import { listFocusPhasesOnDate } from '../database/focusSessionRepository';
 import {
   INITIAL_SEARCH_CURSOR,
   readSearchPage,
@@ -17,11 +17,10 @@ import {
 const readDayRecords = async (context, date) => {
   const { transaction, clock } = context;
   const range = { clock, fromDate: date, toDate: date };
-  const sessions = await listFocusSessionsInRange(transaction, range);
 
   return {
     ...(await readEntryRange(context, range)),
-    focusSessions: sessions.filter(session => session.phase === 'focus'),
+    focusSessions: await listFocusPhasesOnDate(transaction, { clock, date }),
     reflections: await listReflectionsInRange(transaction, range),
   };
 };

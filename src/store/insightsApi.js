@@ -3,7 +3,6 @@ import { readCatalog } from '../database/catalogRepository';
 import { listEntriesInRange } from '../database/entryRepository';
 import { listFocusSessionsInRange } from '../database/focusSessionRepository';
 import { listReflectionsInRange } from '../database/reflectionRepository';
-import { addDays } from '../domain/localTime';
 import { getCalendarSeries } from '../domain/metrics/calendarSeries';
 import { listBuckets } from '../domain/metrics/chartRanges';
 import { getRecordSeries } from '../domain/metrics/recordSeries';
@@ -11,24 +10,16 @@ import { getSleepSeries } from '../domain/metrics/sleepSeries';
 import { databaseApi, defineDatabaseQuery } from './databaseApi';
 import { defineExternalQuery, externalApi } from './externalApi';
 
-export const readChartRecords = async (
-  { transaction, clock },
-  { fromDate, toDate },
-) => ({
-  catalog: await readCatalog(transaction),
-  entries: await listEntriesInRange(transaction, { clock, fromDate, toDate }),
-  // A session that completes exactly at midnight lies on the previous day.
-  focusSessions: await listFocusSessionsInRange(transaction, {
-    clock,
-    fromDate: addDays(fromDate, -1),
-    toDate,
-  }),
-  reflections: await listReflectionsInRange(transaction, { fromDate, toDate }),
-  calendarDays: await listCalendarDaysInRange(transaction, {
-    fromDate,
-    toDate,
-  }),
-});
+export const readChartRecords = async ({ transaction, clock }, dates) => {
+  const range = { ...dates, clock };
+  return {
+    catalog: await readCatalog(transaction),
+    entries: await listEntriesInRange(transaction, range),
+    focusSessions: await listFocusSessionsInRange(transaction, range),
+    reflections: await listReflectionsInRange(transaction, range),
+    calendarDays: await listCalendarDaysInRange(transaction, range),
+  };
+};
 
 /** Only the series are cached, because three months can have thousands of rows. */
 export const readDatabaseSeries = async (context, range) => {

@@ -2,6 +2,7 @@ import cityTable from '../../assets/cities.json';
 import { normalizeSearchText } from '../domain/text';
 
 const MAX_RESULT_COUNT = 12;
+const MAX_ABBREVIATION_LENGTH = 3;
 const WORD_SEPARATORS = /[\s,.-]+/;
 
 // Parsed on the first search, so that launch does not pay for the list.
@@ -20,12 +21,7 @@ const splitWords = text => text.split(WORD_SEPARATORS).filter(Boolean);
 const hasWordPrefix = (text, prefix) =>
   splitWords(text).some(word => word.startsWith(prefix));
 
-/**
- * Returns the most populous cities that have a word starting with the query's
- * first word. Later words can also match the region, as in "Paris, Texas".
- */
-export const searchCities = query => {
-  const [firstWord, ...otherWords] = splitWords(normalizeSearchText(query));
+const findCities = ([firstWord, ...otherWords]) => {
   if (firstWord === undefined) {
     return [];
   }
@@ -51,4 +47,19 @@ export const searchCities = query => {
     }
   }
   return cities;
+};
+
+/**
+ * Returns the most populous cities that have a word starting with the query's
+ * first word. Later words can also match the region, as in "Paris, Texas".
+ */
+export const searchCities = query => {
+  const words = splitWords(normalizeSearchText(query));
+  const cities = findCities(words);
+  // The list has no abbreviations of regions, such as "NY" or "UK".
+  const endsWithAbbreviation =
+    words.length > 1 && words.at(-1).length <= MAX_ABBREVIATION_LENGTH;
+  return cities.length === 0 && endsWithAbbreviation
+    ? findCities(words.slice(0, -1))
+    : cities;
 };

@@ -1,28 +1,50 @@
 import { applyDeadlines } from '../../src/store/executeCommand';
 import { updateSettings } from '../../src/store/settingsSlice';
-import { BASIC_CATALOG, buildFocusSession, buildInterval } from '../support/builders';
+import {
+  BASIC_CATALOG,
+  buildFocusSession,
+  buildInterval,
+} from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
-import { buildCompletedSessions, buildPausedSession, buildRunningSession } from '../support/focusBuilders';
+import {
+  buildCompletedSessions,
+  buildPausedSession,
+  buildRunningSession,
+} from '../support/focusBuilders';
 
 const YESTERDAY = '2027-01-13';
 
 const launchWithSessions = (now, focusSessions) =>
   createTestContext({ now, records: { ...BASIC_CATALOG, focusSessions } });
 
-const readLastPhase = async ({ listFocusSessions }) => (await listFocusSessions()).at(-1).phase;
+const readLastPhase = async ({ listFocusSessions }) =>
+  (await listFocusSessions()).at(-1).phase;
 
 describe('an expired focus phase', () => {
   it('completes with its break while the app is closed', async () => {
-    const { listFocusSessions } = await launchWithSessions('17:00', [buildRunningSession()]);
+    const { listFocusSessions } = await launchWithSessions('17:00', [
+      buildRunningSession(),
+    ]);
 
     expect(await listFocusSessions()).toMatchObject([
-      { phase: 'focus', state: 'completed', ...buildInterval('09:00', '09:25') },
-      { phase: 'shortBreak', state: 'completed', ...buildInterval('09:25', '09:30') },
+      {
+        phase: 'focus',
+        state: 'completed',
+        ...buildInterval('09:00', '09:25'),
+      },
+      {
+        phase: 'shortBreak',
+        state: 'completed',
+        ...buildInterval('09:25', '09:30'),
+      },
     ]);
   });
 
   it('is unchanged when deadlines are applied again', async () => {
-    const { dispatchAction, listFocusSessions } = await launchWithSessions('09:26', [buildRunningSession()]);
+    const { dispatchAction, listFocusSessions } = await launchWithSessions(
+      '09:26',
+      [buildRunningSession()],
+    );
     const initialSessions = await listFocusSessions();
 
     await dispatchAction(applyDeadlines());
@@ -33,26 +55,39 @@ describe('an expired focus phase', () => {
   it('logs one entry for the linked activity, with the same pauses', async () => {
     const pauses = [buildInterval('09:10', '09:20')];
 
-    const { listEntries } = await launchWithSessions('17:00', [buildRunningSession({ pauses, linkedActivityId: 'deep-work' })]);
+    const { listEntries } = await launchWithSessions('17:00', [
+      buildRunningSession({ pauses, linkedActivityId: 'deep-work' }),
+    ]);
 
     expect(await listEntries()).toMatchObject([
-      { activityId: 'deep-work', state: 'stopped', ...buildInterval('09:00', '09:35'), pauses },
+      {
+        activityId: 'deep-work',
+        state: 'stopped',
+        ...buildInterval('09:00', '09:35'),
+        pauses,
+      },
     ]);
   });
 });
 
 describe('an open focus phase', () => {
   it('does not expire while paused', async () => {
-    const { listFocusSessions } = await launchWithSessions('17:00', [buildPausedSession()]);
+    const { listFocusSessions } = await launchWithSessions('17:00', [
+      buildPausedSession(),
+    ]);
 
     expect(await listFocusSessions()).toMatchObject([{ state: 'paused' }]);
   });
 
   it('applies changed durations from the next phase', async () => {
-    const testContext = await launchWithSessions('09:10', [buildRunningSession()]);
+    const testContext = await launchWithSessions('09:10', [
+      buildRunningSession(),
+    ]);
     const { focus } = testContext.getState().settings;
 
-    await testContext.dispatchAction(updateSettings({ focus: { ...focus, focusMin: 50, shortMin: 10 } }));
+    await testContext.dispatchAction(
+      updateSettings({ focus: { ...focus, focusMin: 50, shortMin: 10 } }),
+    );
     await testContext.relaunchApp('09:26');
 
     expect(await testContext.listFocusSessions()).toMatchObject([
@@ -68,15 +103,18 @@ describe('the break with longEvery 4', () => {
     [4, 'longBreak'],
     [5, 'shortBreak'],
     [8, 'longBreak'],
-  ])('after 7 sessions yesterday and %i today is a %s', async (sessionCount, expectedPhase) => {
-    const testContext = await launchWithSessions('09:25', [
-      ...buildCompletedSessions(7, YESTERDAY),
-      ...buildCompletedSessions(sessionCount - 1),
-      buildRunningSession(),
-    ]);
+  ])(
+    'after 7 sessions yesterday and %i today is a %s',
+    async (sessionCount, expectedPhase) => {
+      const testContext = await launchWithSessions('09:25', [
+        ...buildCompletedSessions(7, YESTERDAY),
+        ...buildCompletedSessions(sessionCount - 1),
+        buildRunningSession(),
+      ]);
 
-    expect(await readLastPhase(testContext)).toBe(expectedPhase);
-  });
+      expect(await readLastPhase(testContext)).toBe(expectedPhase);
+    },
+  );
 
   it('does not count an ended session', async () => {
     const testContext = await launchWithSessions('09:25', [

@@ -5,7 +5,6 @@ import {
 } from '../../src/commands/entryCommands';
 import { TOMBSTONE_TABLE } from '../../src/database/entryRepository';
 import { PHOTO_TABLE } from '../../src/database/photoRepository';
-import { upsertRecords } from '../../src/database/records';
 import {
   buildEntry,
   buildField,
@@ -15,15 +14,16 @@ import {
 } from '../support/builders';
 import { buildRecords } from '../support/buildRecords';
 import { createTestContext } from '../support/createTestContext';
+import { insertPhotoRows } from '../support/photoActions';
 
-const createApp = records =>
+const createContext = records =>
   createTestContext({ now: '14:30', records: buildRecords(records) });
 
 /** Applies `changes` to `entry`, and returns the stored result. */
 const applyChanges = async (entry, changes, records) => {
-  const app = await createApp({ entries: [entry], ...records });
-  await app.runCommand(updateEntry, { entryId: entry.id, changes });
-  return (await app.listEntries())[0];
+  const testContext = await createContext({ entries: [entry], ...records });
+  await testContext.runCommand(updateEntry, { entryId: entry.id, changes });
+  return (await testContext.listEntries())[0];
 };
 
 describe('updateEntry', () => {
@@ -154,36 +154,30 @@ describe('addEntry', () => {
   const MOMENT = { activityId: 'coffee', startAt: parseTime('09:00') };
 
   it('rejects an empty required field', async () => {
-    const app = await createApp({ fields: [buildField({ required: true })] });
+    const testContext = await createContext({
+      fields: [buildField({ required: true })],
+    });
 
-    await expect(app.runCommand(addEntry, MOMENT)).rejects.toMatchObject({
+    await expect(
+      testContext.runCommand(addEntry, MOMENT),
+    ).rejects.toMatchObject({
       code: 'FIELD_REQUIRED',
     });
   });
 
   it('becomes the owner of its photos and those of its fields', async () => {
-    const app = await createApp({
+    const testContext = await createContext({
       fields: [buildField({ id: 'receipt', kind: 'photo' })],
     });
-    const photos = ['first', 'second'].map(id => ({
-      id,
-      fileName: id,
-      width: 1,
-      height: 1,
-      byteCount: 1,
-      crc32: 0,
-    }));
-    await app.runCommand(({ transaction }) =>
-      upsertRecords(transaction, PHOTO_TABLE, photos),
-    );
+    await insertPhotoRows(testContext, [{ id: 'first' }, { id: 'second' }]);
 
-    const { id: entryId } = await app.runCommand(addEntry, {
+    const { id: entryId } = await testContext.runCommand(addEntry, {
       ...MOMENT,
       photoIds: ['first'],
       values: { receipt: ['second'] },
     });
 
-    expect(await app.listRecords(PHOTO_TABLE)).toMatchObject([
+    expect(await testContext.listRecords(PHOTO_TABLE)).toMatchObject([
       { entryId },
       { entryId },
     ]);
@@ -192,12 +186,14 @@ describe('addEntry', () => {
 
 describe('deleteEntry', () => {
   it('replaces the entry with a tombstone', async () => {
-    const app = await createApp({ entries: [buildEntry({ id: 'entry' })] });
+    const testContext = await createContext({
+      entries: [buildEntry({ id: 'entry' })],
+    });
 
-    await app.runCommand(deleteEntry, { entryId: 'entry' });
+    await testContext.runCommand(deleteEntry, { entryId: 'entry' });
 
-    expect(await app.listEntries()).toEqual([]);
-    expect(await app.listRecords(TOMBSTONE_TABLE)).toEqual([
+    expect(await testContext.listEntries()).toEqual([]);
+    expect(await testContext.listRecords(TOMBSTONE_TABLE)).toEqual([
       { id: 'entry', deletedAt: parseTime('14:30') },
     ]);
   });

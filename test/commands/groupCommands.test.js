@@ -6,7 +6,6 @@ import {
 } from '../../src/commands/groupCommands';
 import { countGroupRecords } from '../../src/database/catalogRepository';
 import { PHOTO_TABLE } from '../../src/database/photoRepository';
-import { upsertRecords } from '../../src/database/records';
 import { MINUTE_MS } from '../../src/domain/durations';
 import {
   buildActivity,
@@ -19,6 +18,7 @@ import {
 } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
 import { FULL_CATALOG, listGroups } from '../support/groupFixtures';
+import { insertPhotoRows } from '../support/photoActions';
 
 const LINKED_SESSION = buildFocusSession({
   start: '14:20',
@@ -48,17 +48,9 @@ const createPhotoContext = async () => {
       buildEntry({ id: 'run-entry', activityId: 'run' }),
     ],
   });
-  const photos = ['coffee-entry', 'run-entry'].map(entryId => ({
-    id: entryId,
-    entryId,
-    fileName: entryId,
-    width: 1,
-    height: 1,
-    byteCount: 1,
-    crc32: 0,
-  }));
-  await testContext.runCommand(({ transaction }) =>
-    upsertRecords(transaction, PHOTO_TABLE, photos),
+  await insertPhotoRows(
+    testContext,
+    ['coffee-entry', 'run-entry'].map(entryId => ({ id: entryId, entryId })),
   );
   return testContext;
 };

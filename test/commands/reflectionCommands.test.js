@@ -3,10 +3,10 @@ import {
   saveReflection,
 } from '../../src/commands/reflectionCommands';
 import { PHOTO_TABLE } from '../../src/database/photoRepository';
-import { upsertRecords } from '../../src/database/records';
 import { REFLECTION_TABLE } from '../../src/database/reflectionRepository';
 import { buildReflection, parseTime, TODAY } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
+import { insertPhotoRows } from '../support/photoActions';
 
 const NEW_INPUT = { date: TODAY, text: 'Slept well.', photoIds: [] };
 const EDIT_INPUT = { ...NEW_INPUT, reflectionId: 'reflection' };
@@ -61,17 +61,7 @@ describe('saveReflection', () => {
 describe('the photos of a reflection', () => {
   const createContextWithPhoto = async () => {
     const testContext = await createContextWithReflection();
-    const photo = {
-      id: 'photo',
-      fileName: 'photo.bin',
-      width: 1,
-      height: 1,
-      byteCount: 1,
-      crc32: 0,
-    };
-    await testContext.runCommand(({ transaction }) =>
-      upsertRecords(transaction, PHOTO_TABLE, [photo]),
-    );
+    await insertPhotoRows(testContext, [{ id: 'photo' }]);
     await testContext.runCommand(saveReflection, {
       ...EDIT_INPUT,
       text: '',

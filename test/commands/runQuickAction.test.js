@@ -8,14 +8,16 @@ const runPreset = async ({ activityId = 'coffee', fieldProperties }) => {
     activityId,
     presetValues: { amount: 240 },
   });
-  const app = await createTestContext({
+  const testContext = await createTestContext({
     records: buildRecords({
       fields: [buildField(fieldProperties)],
       quickActions: [quickAction],
     }),
   });
-  await app.runCommand(runQuickAction, { quickActionId: quickAction.id });
-  return app.listEntries();
+  await testContext.runCommand(runQuickAction, {
+    quickActionId: quickAction.id,
+  });
+  return testContext.listEntries();
 };
 
 describe('runQuickAction', () => {
@@ -31,9 +33,12 @@ describe('runQuickAction', () => {
   it.each([
     ['narrowed', { max: 100 }],
     ['archived', { archivedAt: 1 }],
-  ])('omits the preset of a field that was %s', async (_name, fieldProperties) => {
-    const [entry] = await runPreset({ fieldProperties });
+  ])(
+    'omits the preset of a field that was %s',
+    async (_name, fieldProperties) => {
+      const [entry] = await runPreset({ fieldProperties });
 
-    expect(entry.values).toEqual({});
-  });
+      expect(entry.values).toEqual({});
+    },
+  );
 });

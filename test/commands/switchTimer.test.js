@@ -20,42 +20,45 @@ const PAUSED_MEETING = buildEntry({
 
 /** Switches from the first of `entries` to Meeting at 10:00. */
 const switchToMeeting = async entries => {
-  const app = await createTestContext({
+  const testContext = await createTestContext({
     now: '10:00',
     records: buildRecords({ entries }),
   });
-  const timerStop = await app.runCommand(switchTimer, {
+  const timerStop = await testContext.runCommand(switchTimer, {
     entryId: entries[0].id,
     activityId: 'meeting',
   });
-  return { app, timerStop };
+  return { testContext, timerStop };
 };
 
 describe('switchTimer', () => {
   it('stops one timer and starts the other at the same instant', async () => {
-    const { app } = await switchToMeeting([RUNNING_ENTRY]);
+    const { testContext } = await switchToMeeting([RUNNING_ENTRY]);
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { activityId: 'deep-work', ...buildInterval('09:00', '10:00') },
       { activityId: 'meeting', ...buildInterval('10:00', null) },
     ]);
   });
 
   it('resumes the paused timer of the other activity', async () => {
-    const { app } = await switchToMeeting([RUNNING_ENTRY, PAUSED_MEETING]);
+    const { testContext } = await switchToMeeting([
+      RUNNING_ENTRY,
+      PAUSED_MEETING,
+    ]);
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { state: 'stopped' },
       { state: 'running', pauses: [buildInterval('09:20', '10:00')] },
     ]);
   });
 
   it('starts the other timer when the first has auto-stopped', async () => {
-    const { app } = await switchToMeeting([
+    const { testContext } = await switchToMeeting([
       { ...RUNNING_ENTRY, autoStopMinutes: 30 },
     ]);
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { state: 'autoStopped', endAt: parseTime('09:30') },
       { state: 'running', startAt: parseTime('10:00') },
     ]);
@@ -64,24 +67,24 @@ describe('switchTimer', () => {
 
 describe('undoStop', () => {
   it('leaves only the first timer, running', async () => {
-    const { app, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
+    const { testContext, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
 
-    await app.runCommand(undoStop, timerStop);
+    await testContext.runCommand(undoStop, timerStop);
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { activityId: 'deep-work', state: 'running', endAt: null },
     ]);
   });
 
   it('restores the pause of a timer that the switch resumed', async () => {
-    const { app, timerStop } = await switchToMeeting([
+    const { testContext, timerStop } = await switchToMeeting([
       RUNNING_ENTRY,
       PAUSED_MEETING,
     ]);
 
-    await app.runCommand(undoStop, timerStop);
+    await testContext.runCommand(undoStop, timerStop);
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { state: 'running' },
       { state: 'paused', pauses: [buildInterval('09:20', null)] },
     ]);
@@ -93,38 +96,40 @@ describe('undoStop', () => {
   ])(
     'leaves a resumed timer that has since been %s',
     async (_change, command, expectedStates) => {
-      const { app, timerStop } = await switchToMeeting([
+      const { testContext, timerStop } = await switchToMeeting([
         RUNNING_ENTRY,
         PAUSED_MEETING,
       ]);
-      await app.runCommand(command, { entryId: PAUSED_MEETING.id });
+      await testContext.runCommand(command, { entryId: PAUSED_MEETING.id });
 
-      await app.runCommand(undoStop, timerStop);
+      await testContext.runCommand(undoStop, timerStop);
 
-      const entries = await app.listEntries();
+      const entries = await testContext.listEntries();
       expect(entries.map(entry => entry.state)).toEqual(expectedStates);
     },
   );
 
   it('keeps a start that was edited after the stop', async () => {
-    const { app, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
-    await app.runCommand(updateEntry, {
+    const { testContext, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
+    await testContext.runCommand(updateEntry, {
       entryId: RUNNING_ENTRY.id,
       changes: { startAt: parseTime('08:30') },
     });
 
-    await app.runCommand(undoStop, timerStop);
+    await testContext.runCommand(undoStop, timerStop);
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       buildInterval('08:30', null),
     ]);
   });
 
   it('rejects when the first activity has been started again', async () => {
-    const { app, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
-    await app.runCommand(startTimer, { activityId: 'deep-work' });
+    const { testContext, timerStop } = await switchToMeeting([RUNNING_ENTRY]);
+    await testContext.runCommand(startTimer, { activityId: 'deep-work' });
 
-    await expect(app.runCommand(undoStop, timerStop)).rejects.toMatchObject({
+    await expect(
+      testContext.runCommand(undoStop, timerStop),
+    ).rejects.toMatchObject({
       code: 'TIMER_ALREADY_OPEN',
     });
   });

@@ -14,88 +14,88 @@ import { createTestContext } from '../support/createTestContext';
 
 const DEEP_WORK = { activityId: 'deep-work' };
 
-const createApp = () =>
+const createContext = () =>
   createTestContext({
     now: '09:00',
     records: buildRecords({ autoStopMinutes: 30 }),
   });
 
 /** Starts Deep work at 09:00, with a 30-minute limit. */
-const createAppWithTimer = async () => {
-  const app = await createApp();
-  const entry = await app.runCommand(startTimer, DEEP_WORK);
+const createContextWithTimer = async () => {
+  const testContext = await createContext();
+  const entry = await testContext.runCommand(startTimer, DEEP_WORK);
   const runCommandAt = (time, command) => {
-    app.setTime(time);
-    return app.runCommand(command, { entryId: entry.id });
+    testContext.setTime(time);
+    return testContext.runCommand(command, { entryId: entry.id });
   };
-  return { ...app, runCommandAt };
+  return { ...testContext, runCommandAt };
 };
 
 describe('startTimer', () => {
   it('creates one entry for concurrent starts of one activity', async () => {
-    const app = await createApp();
+    const testContext = await createContext();
 
     await Promise.all([
-      app.runCommand(startTimer, DEEP_WORK),
-      app.runCommand(startTimer, DEEP_WORK),
+      testContext.runCommand(startTimer, DEEP_WORK),
+      testContext.runCommand(startTimer, DEEP_WORK),
     ]);
 
-    expect(await app.listEntries()).toHaveLength(1);
+    expect(await testContext.listEntries()).toHaveLength(1);
   });
 
   it('runs timers of different activities at once', async () => {
-    const app = await createAppWithTimer();
+    const testContext = await createContextWithTimer();
 
-    await app.runCommand(startTimer, { activityId: 'meeting' });
+    await testContext.runCommand(startTimer, { activityId: 'meeting' });
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { state: 'running' },
       { state: 'running' },
     ]);
   });
 
   it('rejects an activity that does not exist', async () => {
-    const app = await createApp();
+    const testContext = await createContext();
 
     await expect(
-      app.runCommand(startTimer, { activityId: 'deleted' }),
+      testContext.runCommand(startTimer, { activityId: 'deleted' }),
     ).rejects.toMatchObject({ code: 'ACTIVITY_NOT_FOUND' });
   });
 });
 
 describe('the auto-stop limit', () => {
   it('does not stop a timer that was paused before it', async () => {
-    const app = await createAppWithTimer();
-    await app.runCommandAt('09:10', pauseTimer);
+    const testContext = await createContextWithTimer();
+    await testContext.runCommandAt('09:10', pauseTimer);
 
-    await app.relaunchApp('10:00');
+    await testContext.relaunchApp('10:00');
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { state: 'paused', pauses: [buildInterval('09:10', null)] },
     ]);
   });
 
   it('counts active time only', async () => {
-    const app = await createAppWithTimer();
-    await app.runCommandAt('09:10', pauseTimer);
-    await app.runCommandAt('10:00', resumeTimer);
+    const testContext = await createContextWithTimer();
+    await testContext.runCommandAt('09:10', pauseTimer);
+    await testContext.runCommandAt('10:00', resumeTimer);
 
-    await app.advanceTime(20 * MINUTE_MS);
+    await testContext.advanceTime(20 * MINUTE_MS);
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { state: 'autoStopped', endAt: parseTime('10:20') },
     ]);
   });
 
   it('changes nothing when it is applied twice', async () => {
-    const app = await createAppWithTimer();
-    await app.relaunchApp('09:40');
-    const entriesAfterLaunch = await app.listEntries();
+    const testContext = await createContextWithTimer();
+    await testContext.relaunchApp('09:40');
+    const entriesAfterLaunch = await testContext.listEntries();
 
-    app.setTime('09:50');
-    await app.dispatchAction(applyDeadlines());
+    testContext.setTime('09:50');
+    await testContext.dispatchAction(applyDeadlines());
 
-    expect(await app.listEntries()).toEqual(entriesAfterLaunch);
+    expect(await testContext.listEntries()).toEqual(entriesAfterLaunch);
   });
 });
 
@@ -103,47 +103,51 @@ describe.each(Object.entries({ pauseTimer, resumeTimer, stopTimer }))(
   'a late %s',
   (_name, command) => {
     it('keeps the auto-stop of a timer past its deadline', async () => {
-      const app = await createAppWithTimer();
+      const testContext = await createContextWithTimer();
 
-      await app.runCommandAt('09:40', command);
+      await testContext.runCommandAt('09:40', command);
 
-      expect(await app.listEntries()).toMatchObject([
+      expect(await testContext.listEntries()).toMatchObject([
         { state: 'autoStopped', endAt: parseTime('09:30'), pauses: [] },
       ]);
     });
 
     it('keeps an earlier stop', async () => {
-      const app = await createAppWithTimer();
-      await app.runCommandAt('09:10', stopTimer);
+      const testContext = await createContextWithTimer();
+      await testContext.runCommandAt('09:10', stopTimer);
 
-      await app.runCommandAt('09:10:00.100', command);
+      await testContext.runCommandAt('09:10:00.100', command);
 
-      expect(await app.listEntries()).toMatchObject([
+      expect(await testContext.listEntries()).toMatchObject([
         { state: 'stopped', endAt: parseTime('09:10'), pauses: [] },
       ]);
     });
 
     it('resolves to null for a deleted entry', async () => {
-      const app = await createApp();
+      const testContext = await createContext();
 
-      expect(await app.runCommand(command, { entryId: 'deleted' })).toBeNull();
+      expect(
+        await testContext.runCommand(command, { entryId: 'deleted' }),
+      ).toBeNull();
     });
   },
 );
 
 describe('after the system clock moves back', () => {
   it('stops the timer', async () => {
-    const app = await createAppWithTimer();
+    const testContext = await createContextWithTimer();
 
-    await app.runCommandAt('08:00', stopTimer);
+    await testContext.runCommandAt('08:00', stopTimer);
 
-    expect(await app.listEntries()).toMatchObject([{ state: 'stopped' }]);
+    expect(await testContext.listEntries()).toMatchObject([
+      { state: 'stopped' },
+    ]);
   });
 
   it('advances updatedAt by 1 ms', async () => {
-    const app = await createAppWithTimer();
+    const testContext = await createContextWithTimer();
 
-    const entry = await app.runCommandAt('08:00', pauseTimer);
+    const entry = await testContext.runCommandAt('08:00', pauseTimer);
 
     expect(entry.updatedAt).toBe(parseTime('09:00:00.001'));
   });
@@ -151,23 +155,23 @@ describe('after the system clock moves back', () => {
 
 describe('convertMomentToTimer', () => {
   it('starts a timer with the limit at the time of the moment', async () => {
-    const app = await createApp();
-    const moment = await app.runCommand(logMoment, DEEP_WORK);
-    app.setTime('09:01');
+    const testContext = await createContext();
+    const moment = await testContext.runCommand(logMoment, DEEP_WORK);
+    testContext.setTime('09:01');
 
-    await app.runCommand(convertMomentToTimer, { entryId: moment.id });
+    await testContext.runCommand(convertMomentToTimer, { entryId: moment.id });
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { kind: 'timed', autoStopMinutes: 30, ...buildInterval('09:00', null) },
     ]);
   });
 
   it('rejects an activity that has an open timer', async () => {
-    const app = await createAppWithTimer();
-    const moment = await app.runCommand(logMoment, DEEP_WORK);
+    const testContext = await createContextWithTimer();
+    const moment = await testContext.runCommand(logMoment, DEEP_WORK);
 
     await expect(
-      app.runCommand(convertMomentToTimer, { entryId: moment.id }),
+      testContext.runCommand(convertMomentToTimer, { entryId: moment.id }),
     ).rejects.toMatchObject({ code: 'TIMER_ALREADY_OPEN' });
   });
 });

@@ -1,4 +1,3 @@
-import { createCatalog } from '../../src/domain/catalog';
 import { MINUTE_MS } from '../../src/domain/durations';
 import {
   createStackedBars,
@@ -6,6 +5,7 @@ import {
 } from '../../src/domain/historySummaries';
 import {
   buildActivity,
+  buildCatalog,
   buildEntry,
   buildGroup,
   buildInterval,
@@ -14,14 +14,12 @@ import {
 } from '../support/builders';
 import { sliceEntries } from '../support/sliceEntries';
 
-const catalog = createCatalog({
+const catalog = buildCatalog({
   groups: [buildGroup({ id: 'media' }), buildGroup({ id: 'travel' })],
   activities: [
     buildActivity({ id: 'podcast', groupId: 'media' }),
     buildActivity({ id: 'commute', groupId: 'travel' }),
   ],
-  fields: [],
-  quickActions: [],
 });
 
 describe('createStackedBars', () => {

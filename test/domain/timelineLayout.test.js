@@ -1,41 +1,12 @@
-import { cross } from 'd3-array';
-import fc from 'fast-check';
-import { getLocalDay } from '../../src/domain/localTime';
-import {
-  createTimelineLayout,
-  getInitialScrollOffset,
-} from '../../src/domain/timelineLayout';
-import { createFakeClock } from '../fakes/fakeClock';
-import {
-  arbitraryHistory,
-  PROPERTY_OPTIONS,
-} from '../support/arbitraryHistory';
+import { getInitialScrollOffset } from '../../src/domain/timelineLayout';
 import {
   buildEntry,
   buildFocusSession,
   buildInterval,
   buildMoment,
   parseTime,
-  TODAY,
 } from '../support/builders';
-import { sliceEntries } from '../support/sliceEntries';
-
-const createLayout = (
-  entries,
-  {
-    date = TODAY,
-    now = '2030-01-01T00:00',
-    timeZone = 'UTC',
-    focusSessions = [],
-  } = {},
-) =>
-  createTimelineLayout({
-    day: getLocalDay(createFakeClock(), timeZone, date),
-    slices: sliceEntries(entries, { date, now }),
-    focusSlices: sliceEntries(focusSessions, { date, now }),
-    now: parseTime(now),
-    maxLaneCount: 3,
-  });
+import { buildTimelineLayout } from '../support/buildTimelineLayout';
 
 /** Takes ranges such as '09:00-10:00'. */
 const buildEntries = (...ranges) =>
@@ -51,13 +22,17 @@ const getHourAt = (layout, top) =>
 
 describe('blocks', () => {
   it('gives consecutive one-minute entries the full width', () => {
-    const { blocks } = createLayout(buildEntries('09:00-09:01', '09:01-09:02'));
+    const { blocks } = buildTimelineLayout(
+      buildEntries('09:00-09:01', '09:01-09:02'),
+    );
 
     expect(blocks).toMatchObject([{ laneCount: 1 }, { laneCount: 1 }]);
   });
 
   it('positions overlapping entries side by side', () => {
-    const { blocks } = createLayout(buildEntries('08:00-09:00', '08:15-08:45'));
+    const { blocks } = buildTimelineLayout(
+      buildEntries('08:00-09:00', '08:15-08:45'),
+    );
 
     expect(blocks).toMatchObject([
       { laneIndex: 0, laneCount: 2 },
@@ -66,7 +41,7 @@ describe('blocks', () => {
   });
 
   it('widens a block into the free lanes after it', () => {
-    const { blocks } = createLayout(
+    const { blocks } = buildTimelineLayout(
       buildEntries('08:00-12:00', '08:10-09:00', '08:20-08:50', '10:00-11:00'),
     );
 
@@ -76,7 +51,7 @@ describe('blocks', () => {
   });
 
   it('merges the shortest entries when the lanes run out', () => {
-    const { blocks } = createLayout(
+    const { blocks } = buildTimelineLayout(
       buildEntries('08:00-08:40', '08:10-08:45', '08:20-12:00', '08:30-11:00'),
     );
 
@@ -87,7 +62,7 @@ describe('blocks', () => {
   it('draws no segment for a pause', () => {
     const pauses = [buildInterval('10:00', '11:00')];
 
-    const layout = createLayout([
+    const layout = buildTimelineLayout([
       buildEntry({ start: '09:00', end: '12:00', pauses }),
     ]);
 
@@ -98,7 +73,7 @@ describe('blocks', () => {
   });
 
   it('marks the time after now as planned', () => {
-    const { blocks } = createLayout(buildEntries('14:00-16:00'), {
+    const { blocks } = buildTimelineLayout(buildEntries('14:00-16:00'), {
       now: '14:30',
     });
 
@@ -111,9 +86,9 @@ describe('blocks', () => {
   it('includes a timer at the instant it starts', () => {
     const entries = [buildEntry({ start: '14:30', end: null })];
 
-    expect(createLayout(entries, { now: '14:30' }).blocks).toMatchObject([
-      { height: 44 },
-    ]);
+    expect(buildTimelineLayout(entries, { now: '14:30' }).blocks).toMatchObject(
+      [{ height: 44 }],
+    );
   });
 
   it('positions an entry from another zone at its own wall-clock time', () => {
@@ -123,7 +98,7 @@ describe('blocks', () => {
       timeZone: 'Asia/Tokyo',
     });
 
-    const layout = createLayout([entry]);
+    const layout = buildTimelineLayout([entry]);
 
     expect(getHourAt(layout, layout.blocks[0].top)).toBe(15);
   });
@@ -131,7 +106,7 @@ describe('blocks', () => {
 
 describe('gaps', () => {
   it('cover the unlogged time up to the current minute', () => {
-    const { gaps } = createLayout(buildEntries('09:00-10:00'), {
+    const { gaps } = buildTimelineLayout(buildEntries('09:00-10:00'), {
       now: '14:30:45',
     });
 
@@ -142,7 +117,7 @@ describe('gaps', () => {
   });
 
   it('last at least 20 minutes', () => {
-    const { gaps } = createLayout(
+    const { gaps } = buildTimelineLayout(
       buildEntries('00:00-09:00', '09:19-10:00', '10:20-23:59'),
     );
 
@@ -152,7 +127,7 @@ describe('gaps', () => {
 
 describe('markers and focus bars', () => {
   it('clusters only the moments whose targets would overlap', () => {
-    const { markers } = createLayout(
+    const { markers } = buildTimelineLayout(
       ['09:00', '09:05', '09:20', '12:00'].map(start => buildMoment({ start })),
     );
 
@@ -160,7 +135,7 @@ describe('markers and focus bars', () => {
   });
 
   it('positions a focus session at its hour', () => {
-    const layout = createLayout([], {
+    const layout = buildTimelineLayout([], {
       focusSessions: [buildFocusSession({ start: '09:00' })],
     });
 
@@ -177,7 +152,7 @@ describe('daylight-saving days', () => {
   ])(
     'starts the axis of %s %s with the hours %j',
     (timeZone, date, expectedHours) => {
-      const { ticks } = createLayout([], { timeZone, date });
+      const { ticks } = buildTimelineLayout([], { timeZone, date });
 
       expect(listHours(ticks).slice(0, 4)).toEqual(expectedHours);
     },
@@ -191,7 +166,10 @@ describe('daylight-saving days', () => {
       timeZone,
     });
 
-    const layout = createLayout([entry], { timeZone, date: '2026-10-25' });
+    const layout = buildTimelineLayout([entry], {
+      timeZone,
+      date: '2026-10-25',
+    });
 
     expect(getHourAt(layout, layout.blocks[0].top)).toBe(23);
   });
@@ -204,51 +182,14 @@ describe('getInitialScrollOffset', () => {
   ];
 
   it('shows now in the lower part of the viewport', () => {
-    const layout = createLayout(entries, { now: '20:00' });
+    const layout = buildTimelineLayout(entries, { now: '20:00' });
 
     expect(layout.nowTop - getInitialScrollOffset(layout, 400)).toBe(300);
   });
 
   it('shows the first entry that starts on a past day', () => {
-    const layout = createLayout(entries);
+    const layout = buildTimelineLayout(entries);
 
     expect(layout.blocks[1].top - getInitialScrollOffset(layout, 400)).toBe(80);
-  });
-});
-
-describe('the layout of any day', () => {
-  const assertForAnyDay = assertLayout =>
-    fc.assert(
-      fc.property(arbitraryHistory, ({ entries, ...options }) => {
-        assertLayout(
-          createLayout(entries, options),
-          sliceEntries(entries, options),
-        );
-      }),
-      PROPERTY_OPTIONS,
-    );
-
-  const isBefore = (a, b) =>
-    a.top + a.height <= b.top || a.laneIndex + a.laneSpan <= b.laneIndex;
-
-  it('has each entry in exactly one touch target of at least 44 points', () => {
-    assertForAnyDay(({ blocks, markers }, slices) => {
-      const reachableSlices = [...blocks, ...markers]
-        .filter(target => target.height >= 44)
-        .flatMap(target => target.slices);
-
-      const listIds = items => items.map(slice => slice.record.id).sort();
-      expect(listIds(reachableSlices)).toEqual(listIds(slices));
-    });
-  });
-
-  it('has no block that covers another', () => {
-    assertForAnyDay(({ blocks }) => {
-      const overlappingPairs = cross(blocks, blocks).filter(
-        ([a, b]) => a !== b && !isBefore(a, b) && !isBefore(b, a),
-      );
-
-      expect(overlappingPairs).toEqual([]);
-    });
   });
 });

@@ -46,7 +46,9 @@ describe('getAutoStopDeadline', () => {
     ['10:20', [['09:10', '10:00']]],
     ['09:30', [['09:30', null]]],
   ])('returns %s for pauses %j', (deadline, pauses) => {
-    expect(getAutoStopDeadline(buildTimer(...pauses))).toBe(parseTime(deadline));
+    expect(getAutoStopDeadline(buildTimer(...pauses))).toBe(
+      parseTime(deadline),
+    );
   });
 
   it('returns null for a timer that is paused before its limit', () => {

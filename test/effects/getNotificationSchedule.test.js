@@ -1,11 +1,18 @@
 import { MINUTE_MS } from '../../src/domain/durations';
 import { getNotificationSchedule } from '../../src/effects/getNotificationSchedule';
 import { buildEntry, buildInterval, parseTime } from '../support/builders';
-import { buildActiveState, buildPausedSession, buildRunningBreak, buildRunningSession } from '../support/focusBuilders';
+import {
+  buildActiveState,
+  buildPausedSession,
+  buildRunningBreak,
+  buildRunningSession,
+} from '../support/focusBuilders';
 
-const getSchedule = properties => getNotificationSchedule(buildActiveState(properties));
+const getSchedule = properties =>
+  getNotificationSchedule(buildActiveState(properties));
 
-const buildLimitedEntry = properties => buildEntry({ id: 'entry', end: null, autoStopMinutes: 90, ...properties });
+const buildLimitedEntry = properties =>
+  buildEntry({ id: 'entry', end: null, autoStopMinutes: 90, ...properties });
 
 const BREAK_END = {
   id: `break-end:${parseTime('09:30')}`,
@@ -32,18 +39,24 @@ describe('getNotificationSchedule', () => {
   it('uses the duration of a long break that is next', () => {
     const nextBreak = { phase: 'longBreak', durationMs: 15 * MINUTE_MS };
 
-    expect(getSchedule({ focusSession: buildRunningSession(), nextBreak })).toMatchObject([
+    expect(
+      getSchedule({ focusSession: buildRunningSession(), nextBreak }),
+    ).toMatchObject([
       { body: 'You earned a long break of 15 minutes.' },
       { fireAt: parseTime('09:40') },
     ]);
   });
 
   it('keeps the id of the break end after the break has started', () => {
-    expect(getSchedule({ now: '09:26', focusSession: buildRunningBreak() })).toEqual([BREAK_END]);
+    expect(
+      getSchedule({ now: '09:26', focusSession: buildRunningBreak() }),
+    ).toEqual([BREAK_END]);
   });
 
   it('delays an auto-stop by the duration of its pauses', () => {
-    const entry = buildLimitedEntry({ pauses: [buildInterval('09:05', '09:10')] });
+    const entry = buildLimitedEntry({
+      pauses: [buildInterval('09:05', '09:10')],
+    });
 
     expect(getSchedule({ openEntries: [entry] })).toEqual([
       {
@@ -59,10 +72,26 @@ describe('getNotificationSchedule', () => {
   it.each([
     ['an idle app', {}],
     ['a paused focus phase', { focusSession: buildPausedSession() }],
-    ['a paused break', { focusSession: buildPausedSession({ phase: 'longBreak' }) }],
+    [
+      'a paused break',
+      { focusSession: buildPausedSession({ phase: 'longBreak' }) },
+    ],
     ['a timer without a limit', { openEntries: [buildEntry({ end: null })] }],
-    ['a paused timer', { openEntries: [buildLimitedEntry({ state: 'paused', pauses: [buildInterval('09:10', null)] })] }],
-    ['a deadline that has passed', { now: '10:30', openEntries: [buildLimitedEntry()] }],
+    [
+      'a paused timer',
+      {
+        openEntries: [
+          buildLimitedEntry({
+            state: 'paused',
+            pauses: [buildInterval('09:10', null)],
+          }),
+        ],
+      },
+    ],
+    [
+      'a deadline that has passed',
+      { now: '10:30', openEntries: [buildLimitedEntry()] },
+    ],
   ])('is empty for %s', (_description, properties) => {
     expect(getSchedule(properties)).toEqual([]);
   });
@@ -79,17 +108,36 @@ describe('getNotificationSchedule', () => {
   });
 
   it.each([
-    [false, 'Thesis', ['Focus session complete', 'Break finished', 'Timer stopped']],
-    [true, 'Thesis', ['Focus session complete · Thesis', 'Break finished', 'Deep work stopped']],
-    [true, '', ['Focus session complete', 'Break finished', 'Deep work stopped']],
-  ])('with showsNamesOnLockScreen %s and goalLabel "%s", has the titles %j', (showsNamesOnLockScreen, goalLabel, expectedTitles) => {
-    const schedule = getSchedule({
-      showsNamesOnLockScreen,
-      goalLabel,
-      focusSession: buildRunningSession(),
-      openEntries: [buildLimitedEntry()],
-    });
+    [
+      false,
+      'Thesis',
+      ['Focus session complete', 'Break finished', 'Timer stopped'],
+    ],
+    [
+      true,
+      'Thesis',
+      [
+        'Focus session complete · Thesis',
+        'Break finished',
+        'Deep work stopped',
+      ],
+    ],
+    [
+      true,
+      '',
+      ['Focus session complete', 'Break finished', 'Deep work stopped'],
+    ],
+  ])(
+    'with showsNamesOnLockScreen %s and goalLabel "%s", has the titles %j',
+    (showsNamesOnLockScreen, goalLabel, expectedTitles) => {
+      const schedule = getSchedule({
+        showsNamesOnLockScreen,
+        goalLabel,
+        focusSession: buildRunningSession(),
+        openEntries: [buildLimitedEntry()],
+      });
 
-    expect(schedule.map(({ title }) => title)).toEqual(expectedTitles);
-  });
+      expect(schedule.map(({ title }) => title)).toEqual(expectedTitles);
+    },
+  );
 });

@@ -1,8 +1,14 @@
 import { getOngoingNotifications } from '../../src/effects/getOngoingNotifications';
 import { buildEntry, buildInterval, parseTime } from '../support/builders';
-import { buildActiveState, buildPausedSession, buildRunningBreak, buildRunningSession } from '../support/focusBuilders';
+import {
+  buildActiveState,
+  buildPausedSession,
+  buildRunningBreak,
+  buildRunningSession,
+} from '../support/focusBuilders';
 
-const getNotifications = properties => getOngoingNotifications(buildActiveState(properties));
+const getNotifications = properties =>
+  getOngoingNotifications(buildActiveState(properties));
 
 const getTimerNotifications = properties =>
   getNotifications({ openEntries: [buildEntry({ end: null, ...properties })] });
@@ -13,7 +19,9 @@ describe('getOngoingNotifications', () => {
   });
 
   it('counts down to the end of a running focus phase, and then expires', () => {
-    expect(getNotifications({ focusSession: buildRunningSession() })).toMatchObject([
+    expect(
+      getNotifications({ focusSession: buildRunningSession() }),
+    ).toMatchObject([
       {
         body: 'A short break is next',
         chronometer: { direction: 'down', zeroAt: parseTime('09:25') },
@@ -24,8 +32,15 @@ describe('getOngoingNotifications', () => {
   });
 
   it('has static text for a paused focus phase', () => {
-    expect(getNotifications({ focusSession: buildPausedSession() })).toMatchObject([
-      { body: 'Paused with 15:00 left', chronometer: null, expiresAt: null, actions: [{ title: 'Resume' }] },
+    expect(
+      getNotifications({ focusSession: buildPausedSession() }),
+    ).toMatchObject([
+      {
+        body: 'Paused with 15:00 left',
+        chronometer: null,
+        expiresAt: null,
+        actions: [{ title: 'Resume' }],
+      },
     ]);
   });
 
@@ -33,13 +48,18 @@ describe('getOngoingNotifications', () => {
     ['shortBreak', 'Short break'],
     ['longBreak', 'Long break'],
   ])('counts down to the end of a %s', (phase, title) => {
-    expect(getNotifications({ now: '09:26', focusSession: buildRunningBreak({ phase }) })).toMatchObject([
-      { title, chronometer: { zeroAt: parseTime('09:30') } },
-    ]);
+    expect(
+      getNotifications({
+        now: '09:26',
+        focusSession: buildRunningBreak({ phase }),
+      }),
+    ).toMatchObject([{ title, chronometer: { zeroAt: parseTime('09:30') } }]);
   });
 
   it('counts the active time of a running timer', () => {
-    expect(getTimerNotifications({ pauses: [buildInterval('09:05', '09:08')] })).toMatchObject([
+    expect(
+      getTimerNotifications({ pauses: [buildInterval('09:05', '09:08')] }),
+    ).toMatchObject([
       {
         body: 'Running',
         chronometer: { direction: 'up', zeroAt: parseTime('09:03') },
@@ -56,21 +76,33 @@ describe('getOngoingNotifications', () => {
   });
 
   it('has static text for a paused timer', () => {
-    expect(getTimerNotifications({ state: 'paused', pauses: [buildInterval('09:10', null)] })).toMatchObject([
-      { body: 'Paused after 10m', chronometer: null, actions: [{ title: 'Resume' }, { title: 'Stop' }] },
+    expect(
+      getTimerNotifications({
+        state: 'paused',
+        pauses: [buildInterval('09:10', null)],
+      }),
+    ).toMatchObject([
+      {
+        body: 'Paused after 10m',
+        chronometer: null,
+        actions: [{ title: 'Resume' }, { title: 'Stop' }],
+      },
     ]);
   });
 
   it.each([
     [false, ['Focus', 'Timer']],
     [true, ['Focus · Thesis', 'Deep work']],
-  ])('with showsNamesOnLockScreen %s, has the titles %j', (showsNamesOnLockScreen, expectedTitles) => {
-    const notifications = getNotifications({
-      showsNamesOnLockScreen,
-      focusSession: buildRunningSession(),
-      openEntries: [buildEntry({ end: null })],
-    });
+  ])(
+    'with showsNamesOnLockScreen %s, has the titles %j',
+    (showsNamesOnLockScreen, expectedTitles) => {
+      const notifications = getNotifications({
+        showsNamesOnLockScreen,
+        focusSession: buildRunningSession(),
+        openEntries: [buildEntry({ end: null })],
+      });
 
-    expect(notifications.map(({ title }) => title)).toEqual(expectedTitles);
-  });
+      expect(notifications.map(({ title }) => title)).toEqual(expectedTitles);
+    },
+  );
 });

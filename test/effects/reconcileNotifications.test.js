@@ -1,15 +1,27 @@
-import { endFocusSession, pauseFocusSession, resumeFocusSession } from '../../src/commands/focusCommands';
+import {
+  endFocusSession,
+  pauseFocusSession,
+  resumeFocusSession,
+} from '../../src/commands/focusCommands';
 import { MINUTE_MS } from '../../src/domain/durations';
 import { reconcileNotifications } from '../../src/effects/reconcileNotifications';
 import { requestPermission } from '../../src/store/requestPermission';
 import { updateSettings } from '../../src/store/settingsSlice';
 import { parseTime } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
-import { buildActiveState, buildPausedSession, buildRunningSession } from '../support/focusBuilders';
+import {
+  buildActiveState,
+  buildPausedSession,
+  buildRunningSession,
+} from '../support/focusBuilders';
 
 const SESSION_INPUT = { sessionId: 'open' };
 
-const launchApp = async ({ session = buildRunningSession(), permissionStatus = 'granted', settings } = {}) => {
+const launchApp = async ({
+  session = buildRunningSession(),
+  permissionStatus = 'granted',
+  settings,
+} = {}) => {
   const testContext = await createTestContext({
     now: '09:15',
     settings,
@@ -21,7 +33,8 @@ const launchApp = async ({ session = buildRunningSession(), permissionStatus = '
   return { ...testContext, notifier: testContext.services.notifier };
 };
 
-const listFireTimes = notifier => [...notifier.state.scheduled.values()].map(({ fireAt }) => fireAt);
+const listFireTimes = notifier =>
+  [...notifier.state.scheduled.values()].map(({ fireAt }) => fireAt);
 
 describe('reconcileNotifications', () => {
   it('schedules both phase ends on launch', async () => {
@@ -42,7 +55,9 @@ describe('reconcileNotifications', () => {
   });
 
   it('schedules both for the new deadline on resume', async () => {
-    const { notifier, runCommand } = await launchApp({ session: buildPausedSession() });
+    const { notifier, runCommand } = await launchApp({
+      session: buildPausedSession(),
+    });
 
     await runCommand(resumeFocusSession, SESSION_INPUT);
 
@@ -67,7 +82,9 @@ describe('reconcileNotifications', () => {
   });
 
   it('schedules after the permission is granted', async () => {
-    const { notifier, dispatchAction } = await launchApp({ permissionStatus: 'undetermined' });
+    const { notifier, dispatchAction } = await launchApp({
+      permissionStatus: 'undetermined',
+    });
 
     await dispatchAction(requestPermission('notifier'));
 
@@ -76,17 +93,27 @@ describe('reconcileNotifications', () => {
 
   it('removes the goal label when showsNamesOnLockScreen is turned off', async () => {
     const { notifier, dispatchAction } = await launchApp({
-      settings: { showsNamesOnLockScreen: true, focus: { goalLabel: 'Thesis' } },
+      settings: {
+        showsNamesOnLockScreen: true,
+        focus: { goalLabel: 'Thesis' },
+      },
     });
 
     await dispatchAction(updateSettings({ showsNamesOnLockScreen: false }));
 
-    expect(notifier.state.scheduled.get('focus-end:open').title).toBe('Focus session complete');
+    expect(notifier.state.scheduled.get('focus-end:open').title).toBe(
+      'Focus session complete',
+    );
   });
 
   it('continues if a deadline passes after the state was read', async () => {
-    const { notifier, services, setTime } = await launchApp({ session: buildPausedSession() });
-    const activeState = buildActiveState({ now: '09:24:59.999', focusSession: buildRunningSession() });
+    const { notifier, services, setTime } = await launchApp({
+      session: buildPausedSession(),
+    });
+    const activeState = buildActiveState({
+      now: '09:24:59.999',
+      focusSession: buildRunningSession(),
+    });
     setTime('09:25');
 
     await reconcileNotifications(services, activeState);
@@ -98,7 +125,9 @@ describe('reconcileNotifications', () => {
 describe('a Notifier failure', () => {
   const resumeWithFailure = async () => {
     const testContext = await launchApp({ session: buildPausedSession() });
-    testContext.notifier.state.scheduleError = new Error('AlarmManager is unavailable');
+    testContext.notifier.state.scheduleError = new Error(
+      'AlarmManager is unavailable',
+    );
     console.warn.mockImplementation(() => {});
     await testContext.runCommand(resumeFocusSession, SESSION_INPUT);
     return testContext;
@@ -113,7 +142,10 @@ describe('a Notifier failure', () => {
   it('is logged', async () => {
     const { notifier } = await resumeWithFailure();
 
-    expect(console.warn).toHaveBeenCalledWith('Background task reconcileNotifications failed', notifier.state.scheduleError);
+    expect(console.warn).toHaveBeenCalledWith(
+      'Background task reconcileNotifications failed',
+      notifier.state.scheduleError,
+    );
   });
 
   it('is retried by the next reconciliation', async () => {

@@ -19,67 +19,69 @@ describe('openStore', () => {
   });
 
   it('refuses a database from a newer version without changing it', async () => {
-    const app = await createTestContext({ records: RECORDS });
-    const { connection } = app.services.storage.state;
+    const testContext = await createTestContext({ records: RECORDS });
+    const { connection } = testContext.services.storage.state;
     connection.run('PRAGMA user_version = 999');
     const initialBytes = Buffer.from(connection.export());
 
-    await app.relaunchApp('16:00');
+    await testContext.relaunchApp('16:00');
 
-    expect(app.runtime.getState().error.code).toBe('STORAGE_TOO_NEW');
+    expect(testContext.runtime.getState().error.code).toBe('STORAGE_TOO_NEW');
     expect(initialBytes.equals(connection.export())).toBe(true);
   });
 
   it('opens for reading when the disk is full', async () => {
     console.warn.mockImplementation(() => {});
-    const app = await createTestContext({ records: RECORDS });
-    app.services.storage.state.writeError = new Error('disk full');
+    const testContext = await createTestContext({ records: RECORDS });
+    testContext.services.storage.state.writeError = new Error('disk full');
 
-    await app.relaunchApp('16:00');
+    await testContext.relaunchApp('16:00');
 
-    expect(await app.listEntries()).toHaveLength(1);
+    expect(await testContext.listEntries()).toHaveLength(1);
   });
 });
 
 describe('eraseEverything', () => {
   it('deletes the records', async () => {
-    const app = await createTestContext({ records: RECORDS });
+    const testContext = await createTestContext({ records: RECORDS });
 
-    await app.runStep(app.runtime.eraseEverything);
+    await testContext.runStep(testContext.runtime.eraseEverything);
 
-    expect(await app.listEntries()).toEqual([]);
+    expect(await testContext.listEntries()).toEqual([]);
   });
 
   it('resets the settings', async () => {
-    const app = await createTestContext({
+    const testContext = await createTestContext({
       settings: { calendarIds: ['work'] },
     });
 
-    await app.runStep(app.runtime.eraseEverything);
+    await testContext.runStep(testContext.runtime.eraseEverything);
 
-    expect(app.getState().settings.calendarIds).toEqual([]);
+    expect(testContext.getState().settings.calendarIds).toEqual([]);
   });
 
   it('cancels a notification that is already due', async () => {
-    const app = await createTestContext({
+    const testContext = await createTestContext({
       records: RECORDS,
       configureServices: ({ notifier }) => notifier.requestPermission(),
     });
-    const { scheduled } = app.services.notifier.state;
+    const { scheduled } = testContext.services.notifier.state;
     const initialCount = scheduled.size;
-    app.setTime('14:50');
+    testContext.setTime('14:50');
 
-    await app.runStep(app.runtime.eraseEverything);
+    await testContext.runStep(testContext.runtime.eraseEverything);
 
     expect([initialCount, scheduled.size]).toEqual([1, 0]);
   });
 
   it('reports a failure instead of opening a store', async () => {
-    const app = await createTestContext();
-    app.services.storage.eraseStorage = () =>
+    const testContext = await createTestContext();
+    testContext.services.storage.eraseStorage = () =>
       Promise.reject(new Error('I/O error'));
 
-    const state = await app.runStep(app.runtime.eraseEverything);
+    const state = await testContext.runStep(
+      testContext.runtime.eraseEverything,
+    );
 
     expect(state).toMatchObject({
       status: 'failed',

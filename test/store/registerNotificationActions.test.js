@@ -1,9 +1,21 @@
-import { BASIC_CATALOG, buildEntry, buildInterval, parseTime } from '../support/builders';
+import {
+  BASIC_CATALOG,
+  buildEntry,
+  buildInterval,
+  parseTime,
+} from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
-import { buildPausedSession, buildRunningSession } from '../support/focusBuilders';
+import {
+  buildPausedSession,
+  buildRunningSession,
+} from '../support/focusBuilders';
 
 const RUNNING_ENTRY = buildEntry({ id: 'entry', end: null });
-const PAUSED_ENTRY = { ...RUNNING_ENTRY, state: 'paused', pauses: [buildInterval('09:10', null)] };
+const PAUSED_ENTRY = {
+  ...RUNNING_ENTRY,
+  state: 'paused',
+  pauses: [buildInterval('09:10', null)],
+};
 
 const launchWithRecords = async records => {
   const testContext = await createTestContext({
@@ -19,7 +31,9 @@ describe('notification actions', () => {
     ['Pause', 'paused', buildRunningSession()],
     ['Resume', 'running', buildPausedSession()],
   ])('%s leaves the focus session %s', async (title, state, session) => {
-    const { notifierState, listFocusSessions } = await launchWithRecords({ focusSessions: [session] });
+    const { notifierState, listFocusSessions } = await launchWithRecords({
+      focusSessions: [session],
+    });
 
     await notifierState.pressAction('focus', title);
 
@@ -31,7 +45,9 @@ describe('notification actions', () => {
     ['Resume', 'running', PAUSED_ENTRY],
     ['Stop', 'stopped', RUNNING_ENTRY],
   ])('%s leaves the timer %s', async (title, state, entry) => {
-    const { notifierState, listEntries } = await launchWithRecords({ entries: [entry] });
+    const { notifierState, listEntries } = await launchWithRecords({
+      entries: [entry],
+    });
 
     await notifierState.pressAction('timer:entry', title);
 
@@ -39,7 +55,8 @@ describe('notification actions', () => {
   });
 
   it('opens the store if the process was not running', async () => {
-    const { notifierState, runtime, setTime, listEntries } = await launchWithRecords({ entries: [RUNNING_ENTRY] });
+    const { notifierState, runtime, setTime, listEntries } =
+      await launchWithRecords({ entries: [RUNNING_ENTRY] });
     await runtime.closeStore();
     setTime('11:00');
 
@@ -49,16 +66,22 @@ describe('notification actions', () => {
   });
 
   it('finishes the side effects before the handler resolves', async () => {
-    const { notifierState } = await launchWithRecords({ focusSessions: [buildRunningSession()] });
+    const { notifierState } = await launchWithRecords({
+      focusSessions: [buildRunningSession()],
+    });
 
     await notifierState.pressAction('focus', 'Pause');
 
     expect(notifierState.scheduled.size).toBe(0);
-    expect(notifierState.ongoing.get('focus').body).toBe('Paused with 10:00 left');
+    expect(notifierState.ongoing.get('focus').body).toBe(
+      'Paused with 10:00 left',
+    );
   });
 
   it('logs the error if storage does not open', async () => {
-    const { notifierState, runtime, services } = await launchWithRecords({ entries: [RUNNING_ENTRY] });
+    const { notifierState, runtime, services } = await launchWithRecords({
+      entries: [RUNNING_ENTRY],
+    });
     const openError = new Error('Keychain is locked');
     await runtime.closeStore();
     services.storage.state.openError = openError;
@@ -66,6 +89,9 @@ describe('notification actions', () => {
 
     await notifierState.pressAction('timer:entry', 'Stop');
 
-    expect(console.warn).toHaveBeenCalledWith('Background task stopTimer failed', openError);
+    expect(console.warn).toHaveBeenCalledWith(
+      'Background task stopTimer failed',
+      openError,
+    );
   });
 });

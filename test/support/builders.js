@@ -1,4 +1,5 @@
 import { ACCENT_COLORS } from '../../src/constants/theme';
+import { createCatalog } from '../../src/domain/catalog';
 
 export const TODAY = '2027-01-14';
 
@@ -79,6 +80,10 @@ export const BASIC_CATALOG = {
     buildActivity({ id: 'meeting', name: 'Meeting', sortOrder: 2 }),
   ],
 };
+
+/** The Catalog of BASIC_CATALOG, with the lists in `records` replaced. */
+export const buildCatalog = records =>
+  createCatalog({ ...BASIC_CATALOG, fields: [], quickActions: [], ...records });
 
 /** A timed entry, which is running if `end` is null. */
 export const buildEntry = ({

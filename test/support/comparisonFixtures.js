@@ -1,10 +1,10 @@
-import { createCatalog } from '../../src/domain/catalog';
 import { createDayPair } from '../../src/domain/comparison/dayComparison';
 import { getLocalDay } from '../../src/domain/localTime';
 import { createFakeClock } from '../fakes/fakeClock';
 import {
   BASIC_CATALOG,
   buildActivity,
+  buildCatalog,
   buildEntry,
   buildGroup,
   buildMoment,
@@ -33,8 +33,7 @@ export const CATALOG_RECORDS = {
   ],
 };
 
-export const buildCatalog = (records = CATALOG_RECORDS) =>
-  createCatalog({ fields: [], quickActions: [], ...records });
+export const CATALOG = buildCatalog(CATALOG_RECORDS);
 
 /** `timeRange` is 'HH:mm-HH:mm'. */
 export const buildTimedEntry = (activityId, date, timeRange) => {

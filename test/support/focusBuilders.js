@@ -1,7 +1,12 @@
-import { createCatalog } from '../../src/domain/catalog';
 import { MINUTE_MS } from '../../src/domain/durations';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { BASIC_CATALOG, buildFocusSession, buildInterval, parseTime, TODAY } from './builders';
+import {
+  buildCatalog,
+  buildFocusSession,
+  buildInterval,
+  parseTime,
+  TODAY,
+} from './builders';
 
 /** A 25-minute focus phase with the id 'open', running since 09:00. */
 export const buildRunningSession = properties =>
@@ -17,7 +22,12 @@ export const buildPausedSession = properties =>
 
 /** A 5-minute short break with the id 'open', running since 09:25. */
 export const buildRunningBreak = properties =>
-  buildRunningSession({ phase: 'shortBreak', plannedSec: 300, start: '09:25', ...properties });
+  buildRunningSession({
+    phase: 'shortBreak',
+    plannedSec: 300,
+    start: '09:25',
+    ...properties,
+  });
 
 /** Up to 8 completed focus phases, one an hour from 01:00. */
 export const buildCompletedSessions = (sessionCount, date = TODAY) =>
@@ -36,11 +46,13 @@ export const buildActiveState = ({
   goalLabel = 'Thesis',
   ...properties
 } = {}) => ({
-  catalog: createCatalog({ ...BASIC_CATALOG, fields: [], quickActions: [] }),
+  catalog: buildCatalog(),
   openEntries: [],
   focusSession,
   nextBreak:
-    focusSession?.phase === 'focus' ? { phase: 'shortBreak', durationMs: 5 * MINUTE_MS } : null,
+    focusSession?.phase === 'focus'
+      ? { phase: 'shortBreak', durationMs: 5 * MINUTE_MS }
+      : null,
   settings: {
     ...DEFAULT_SETTINGS,
     showsNamesOnLockScreen,

@@ -1,5 +1,8 @@
 import { findEntry, upsertEntries } from '../../src/database/entryRepository';
-import { replaceEntryPhotos } from '../../src/database/photoRepository';
+import {
+  replaceEntryPhotos,
+  upsertPhotos,
+} from '../../src/database/photoRepository';
 import { addPhotos } from '../../src/store/addPhotos';
 import { CACHE_DIRECTORY } from '../fakes/fakeFileSystem';
 import { PHOTO_DIRECTORY } from '../fakes/fakeStorage';
@@ -14,6 +17,19 @@ export const listPhotoPaths = testContext =>
 
 export const listTemporaryPaths = testContext =>
   listPaths(testContext, CACHE_DIRECTORY);
+
+/** Inserts rows without files. Each of `photos` has an `id`, and can have an owner. */
+export const insertPhotoRows = ({ runCommand }, photos) => {
+  const rows = photos.map(photo => ({
+    fileName: photo.id,
+    width: 1,
+    height: 1,
+    byteCount: 1,
+    crc32: 0,
+    ...photo,
+  }));
+  return runCommand(({ transaction }) => upsertPhotos(transaction, rows));
+};
 
 /** Resolves to the result of `addPhotos`. The photos have no owner. */
 export const pickPhotos = (testContext, images, maxCount = 10) => {

@@ -16,12 +16,14 @@ const RANGE = {
   isArchive: false,
 };
 
-let app;
+let testContext;
 let services;
 
 beforeEach(async () => {
-  app = await createTestContext();
-  services = await app.dispatchAction((_dispatch, _getState, extra) => extra);
+  testContext = await createTestContext();
+  services = await testContext.dispatchAction(
+    (_dispatch, _getState, extra) => extra,
+  );
 });
 
 const loadDates = (startDate, endDate) =>
@@ -70,7 +72,7 @@ describe('loadWeather', () => {
     'at %s fetches the provisional days %j again',
     async (time, expectedDates) => {
       await loadDates('2027-01-12', '2027-01-15');
-      app.setTime(time);
+      testContext.setTime(time);
 
       await loadDates('2027-01-12', '2027-01-15');
 
@@ -79,9 +81,9 @@ describe('loadWeather', () => {
   );
 
   it('fetches a day again that was cached while the clock was ahead', async () => {
-    app.setTime('2027-01-20T12:00');
+    testContext.setTime('2027-01-20T12:00');
     await loadDates('2027-01-14', '2027-01-15');
-    app.setTime('14:30');
+    testContext.setTime('14:30');
 
     const { samples } = await loadDates('2027-01-14', '2027-01-15');
 
@@ -111,7 +113,7 @@ describe('loadWeather', () => {
     await loadDates('2027-01-10', '2027-01-11');
     services.weatherSource.state.outcome = 'unreachable';
 
-    await app.dispatchAction(setWeatherConfig(null));
+    await testContext.dispatchAction(setWeatherConfig(null));
 
     expect(await loadDates('2027-01-10', '2027-01-11')).toEqual({
       samples: [],

@@ -7,6 +7,9 @@ describe('searchCities', () => {
     ['lodz', 'Łódź'],
     ['Zürich', 'Zürich'],
     ['st louis', 'St. Louis'],
+    ['new york, ny', 'New York City'],
+    ['london uk', 'London'],
+    ['austin tx', 'Austin'],
   ])('for %j lists %s first', (query, name) => {
     expect(searchCities(query)[0].name).toBe(name);
   });

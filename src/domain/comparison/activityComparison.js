@@ -1,7 +1,8 @@
-import { median, sum } from 'd3-array';
-import { MINUTES_PER_HOUR } from '../durations';
+import { sum } from 'd3-array';
+import { HOURS, MINUTES_PER_HOUR } from '../durations';
 import { clipIntervals, getUnionMs } from '../intervals';
-import { getHourBucket, HOURS } from '../metrics/chartRanges';
+import { getHourInterval } from '../localTime';
+import { getMedianMinuteOfDay } from './getMedianMinuteOfDay';
 import {
   filterSlicesByActivity,
   getDelta,
@@ -23,16 +24,16 @@ const countStartsByHour = slices => {
 const sumDurationsByHour = slices =>
   HOURS.map(hour => {
     const hourIntervals = slices.flatMap(({ day, intervals }) => {
-      const { startAt, endAt } = getHourBucket(day, hour);
+      const { startAt, endAt } = getHourInterval(day, hour);
       return clipIntervals(intervals, startAt, endAt);
     });
     return getUnionMs(hourIntervals);
   });
 
-const getMedianStartMinute = slicesByDay => {
-  const medianMinute = median(slicesByDay, getFirstStartMinute);
-  return medianMinute === undefined ? null : Math.floor(medianMinute);
-};
+const getMedianStartMinute = slicesByDay =>
+  getMedianMinuteOfDay(
+    slicesByDay.map(getFirstStartMinute).filter(minute => minute !== null),
+  );
 
 const summarizeRange = (slicesByDay, measure) => ({
   total: sum(slicesByDay, slices => measureSlices(slices, measure)),

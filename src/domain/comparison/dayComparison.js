@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
-import { cutSlicesAtMinute, isMomentSlice } from '../dayTotals';
+import { cutSlicesAtMinute, listMinuteRanges } from '../dayTotals';
 import { MINUTES_PER_DAY } from '../durations';
-import { getMinuteOfDay, getMinuteRange } from '../localTime';
+import { getMinuteOfDay } from '../localTime';
 import { filterSlicesByActivity, getMeasure, measureSlices } from './measures';
 
 /**
@@ -26,13 +26,6 @@ export const createDayPair = ({ days, today, now }) => {
     cutoffMinute,
   };
 };
-
-/** A moment has a range without length. */
-const listMinuteRanges = slices =>
-  slices.flatMap(slice => {
-    const intervals = isMomentSlice(slice) ? [slice.record] : slice.intervals;
-    return intervals.map(interval => getMinuteRange(slice.day, interval));
-  });
 
 const summarizeDay = (slices, measure, lastMinute) => {
   const minuteRanges = listMinuteRanges(slices);

@@ -1,8 +1,7 @@
 import { min } from 'd3-array';
-import { getTotalMs, isMomentSlice } from '../dayTotals';
+import { getTotalMs, isMomentSlice, isStartSlice } from '../dayTotals';
 import { floorToMinute } from '../durations';
 import { getMinuteOfDay } from '../localTime';
-import { isStartSlice } from '../metrics/sliceByBucket';
 
 /**
  * @typedef {'duration' | 'count'} Measure Active milliseconds, or the number of

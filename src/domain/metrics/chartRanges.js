@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS, HOURS_PER_DAY, MINUTES_PER_HOUR } from '../durations';
+import { DAY_MS, HOUR_MS, HOURS, HOURS_PER_DAY } from '../durations';
 import {
   addDays,
   countDaysBetween,
+  getHourInterval,
   getLocalDay,
-  getTimestampAtMinute,
   getWallTime,
   listDates,
 } from '../localTime';
@@ -20,8 +20,6 @@ import {
 
 export const RANGE_DAY_COUNTS = { day: 1, week: 7, month: 30, threeMonths: 90 };
 
-export const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
-
 /** @returns {ChartRange} */
 export const getChartRange = (rangeName, toDate) => ({
   fromDate: addDays(toDate, 1 - RANGE_DAY_COUNTS[rangeName]),
@@ -37,12 +35,6 @@ export const countBuckets = range =>
 
 export const getWallHour = (clock, timeZone, timestampMs) =>
   Math.floor((getWallTime(clock, timeZone, timestampMs) % DAY_MS) / HOUR_MS);
-
-/** @returns {Interval} */
-export const getHourBucket = (day, hour) => ({
-  startAt: getTimestampAtMinute(day, hour * MINUTES_PER_HOUR),
-  endAt: getTimestampAtMinute(day, (hour + 1) * MINUTES_PER_HOUR),
-});
 
 /**
  * Returns the buckets of `range` in the device's zone. `hasStarted` is false for
@@ -64,7 +56,7 @@ export const listBuckets = (clock, range, now) => {
 
   return isHourlyRange(range)
     ? HOURS.map(hour =>
-        createBucket(range.fromDate, getHourBucket(days[0], hour)),
+        createBucket(range.fromDate, getHourInterval(days[0], hour)),
       )
     : days.map(day => createBucket(day.date, day));
 };

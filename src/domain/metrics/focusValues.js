@@ -1,6 +1,6 @@
+import { isStartSlice } from '../dayTotals';
 import { sumDurations } from '../intervals';
 import { isOpen } from '../timers';
-import { isStartSlice } from './sliceByBucket';
 
 /**
  * Returns a record without duration at the end of each closed focus phase. A

@@ -1,7 +1,7 @@
+import { isStartSlice } from '../dayTotals';
 import { clipIntervals, getUnionMs, sumDurations } from '../intervals';
 import { getActiveMs, getPauseIntervals } from '../timers';
 import { aggregateValues } from './aggregateValues';
-import { isStartSlice } from './sliceByBucket';
 
 const createSubtotal = () => ({ intervals: [], entryCount: 0 });
 

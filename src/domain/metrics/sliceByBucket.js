@@ -1,10 +1,11 @@
 import { sliceByDay } from '../daySlices';
+import { HOURS } from '../durations';
 import { clipIntervals } from '../intervals';
-import { listDates } from '../localTime';
-import { getHourBucket, HOURS, isHourlyRange } from './chartRanges';
+import { getHourInterval, listDates } from '../localTime';
+import { isHourlyRange } from './chartRanges';
 
 const narrowSliceToHour = ({ record, day, intervals }, hour) => {
-  const { startAt, endAt } = getHourBucket(day, hour);
+  const { startAt, endAt } = getHourInterval(day, hour);
   return {
     record,
     day: { ...day, startAt, endAt },
@@ -28,6 +29,3 @@ export const sliceByBucket = ({ clock, records, range, now }) => {
     days[0].slices.map(slice => narrowSliceToHour(slice, hour)),
   );
 };
-
-export const isStartSlice = ({ record, day }) =>
-  record.startAt >= day.startAt && record.startAt < day.endAt;

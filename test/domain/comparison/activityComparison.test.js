@@ -2,21 +2,19 @@ import { compareActivities } from '../../../src/domain/comparison/activityCompar
 import { MINUTE_MS } from '../../../src/domain/durations';
 import { buildEntry, TODAY } from '../../support/builders';
 import {
-  buildCatalog,
   buildCoffees,
   buildDays,
   buildTimedEntry,
+  CATALOG,
   READ_AND_RUN_ENTRIES,
   YESTERDAY,
 } from '../../support/comparisonFixtures';
 
-const { read, run, coffee } = buildCatalog().activitiesById;
+const DATES = ['2027-01-12', YESTERDAY, TODAY];
+const { read, run, coffee } = CATALOG.activitiesById;
 
 const compareEntries = (entries, activities = [read, run]) =>
-  compareActivities(
-    buildDays(entries, ['2027-01-12', YESTERDAY, TODAY]),
-    activities,
-  );
+  compareActivities(buildDays(entries, DATES), activities);
 
 const indexNonZeroValues = values =>
   Object.fromEntries([...values.entries()].filter(([, value]) => value > 0));
@@ -71,6 +69,20 @@ describe('compareActivities', () => {
     ]);
 
     expect(sides[0].medianStartMinute).toBe(420);
+  });
+
+  it.each([
+    [0, ['23:50-23:55', '00:10-00:15']],
+    [1420, ['23:10-23:15', '23:40-23:45', '00:20-00:25']],
+    [780, ['06:00-06:30', '20:00-20:30']],
+  ])('has the median start minute %i for %j', (expectedMinute, timeRanges) => {
+    const { sides } = compareEntries(
+      timeRanges.map((timeRange, index) =>
+        buildTimedEntry('read', DATES[index], timeRange),
+      ),
+    );
+
+    expect(sides[0].medianStartMinute).toBe(expectedMinute);
   });
 
   it('has no shift if one activity has no entry', () => {

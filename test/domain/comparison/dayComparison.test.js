@@ -2,14 +2,14 @@ import { compareDays } from '../../../src/domain/comparison/dayComparison';
 import { MINUTE_MS } from '../../../src/domain/durations';
 import { buildEntry, buildInterval, TODAY } from '../../support/builders';
 import {
-  buildCatalog,
   buildCoffees,
   buildDayPair,
   buildTimedEntry,
+  CATALOG,
   YESTERDAY,
 } from '../../support/comparisonFixtures';
 
-const { 'deep-work': deepWork, coffee } = buildCatalog().activitiesById;
+const { 'deep-work': deepWork, coffee } = CATALOG.activitiesById;
 
 const PAUSED_ENTRY = {
   ...buildTimedEntry('deep-work', YESTERDAY, '09:00-12:00'),

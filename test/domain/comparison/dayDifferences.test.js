@@ -2,16 +2,16 @@ import { listTopDifferences } from '../../../src/domain/comparison/dayDifference
 import { MINUTE_MS } from '../../../src/domain/durations';
 import { buildEntry, TODAY } from '../../support/builders';
 import {
-  buildCatalog,
   buildCoffees,
   buildDayPair,
   buildTimedEntry,
+  CATALOG,
   CHANGED_DAY_ENTRIES,
   YESTERDAY,
 } from '../../support/comparisonFixtures';
 
 const listDifferences = entries =>
-  listTopDifferences(buildDayPair(entries), buildCatalog());
+  listTopDifferences(buildDayPair(entries), CATALOG);
 
 const listNames = entries =>
   listDifferences(entries).map(({ activity }) => activity.name);

@@ -1,9 +1,6 @@
 import { resolveActivities } from '../../../src/domain/comparison/resolveActivities';
-import { buildActivity, buildGroup } from '../../support/builders';
-import {
-  buildCatalog,
-  CHANGED_DAY_ENTRIES,
-} from '../../support/comparisonFixtures';
+import { buildActivity, buildCatalog } from '../../support/builders';
+import { CATALOG, CHANGED_DAY_ENTRIES } from '../../support/comparisonFixtures';
 import { sliceEntries } from '../../support/sliceEntries';
 
 describe('resolveActivities', () => {
@@ -19,7 +16,7 @@ describe('resolveActivities', () => {
   ])('%s', (_, pickedIds, expectedIds) => {
     const activities = resolveActivities({
       pickedIds,
-      catalog: buildCatalog(),
+      catalog: CATALOG,
       slices: sliceEntries(CHANGED_DAY_ENTRIES),
     });
 
@@ -28,7 +25,6 @@ describe('resolveActivities', () => {
 
   it('returns null if the only activity is archived and has no entry', () => {
     const catalog = buildCatalog({
-      groups: [buildGroup()],
       activities: [buildActivity({ archivedAt: 1 })],
     });
 

@@ -1,18 +1,13 @@
-import { createCatalog } from '../../../src/domain/catalog';
 import {
   listCustomMetrics,
   listMetrics,
 } from '../../../src/domain/metrics/metricCatalog';
-import { buildActivity, buildField, buildGroup } from '../../support/builders';
-
-const buildCatalog = records =>
-  createCatalog({
-    groups: [buildGroup()],
-    activities: [],
-    fields: [],
-    quickActions: [],
-    ...records,
-  });
+import {
+  buildActivity,
+  buildCatalog,
+  buildField,
+  buildGroup,
+} from '../../support/builders';
 
 const listCustomMetricIds = records =>
   listCustomMetrics(buildCatalog(records)).map(({ id }) => id);

@@ -17,12 +17,21 @@ import {
 import { pressButton, pressControl } from '../../support/renderApp';
 
 describe('Two days', () => {
-  it('opens on the most-logged activity, yesterday against today', async () => {
+  it('opens on the top difference, yesterday against today', async () => {
     await openCompare(CHANGED_DAY_ENTRIES);
 
-    expect(getPickerText('Activity')).toBe('Deep work');
-    expect(getPickerText('First day')).toBe('Yesterday, 2h 5m');
-    expect(getPickerText('Second day')).toBe('Today, 3h 15m');
+    expect(getPickerText('Activity')).toBe('Run');
+    expect(getPickerText('First day')).toBe('Yesterday, 20m');
+    expect(getPickerText('Second day')).toBe('Today, 45m');
+  });
+
+  it('opens on the most-logged activity if there is no difference', async () => {
+    await openCompare([
+      buildTimedEntry('read', YESTERDAY, '07:00-07:30'),
+      buildTimedEntry('read', TODAY, '07:00-07:30'),
+    ]);
+
+    expect(getPickerText('Activity')).toBe('Read');
   });
 
   it('lists each difference with its shift and delta', async () => {
@@ -55,9 +64,9 @@ describe('Two days', () => {
   it('selects the activity of a pressed difference', async () => {
     await openCompare(CHANGED_DAY_ENTRIES);
 
-    await pressButton('Run, up 25m');
+    await pressButton('Meeting, down 1h 18m');
 
-    expect(getPickerText('Activity')).toBe('Run');
+    expect(getPickerText('Activity')).toBe('Meeting');
   });
 
   it('shows counts for a moment activity', async () => {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { listTopDifferences } from '../../../domain/comparison/dayDifferences';
 import { resolveActivities } from '../../../domain/comparison/resolveActivities';
 import DeletedActivityNotice from '../components/DeletedActivityNotice';
 import TooFewActivitiesState from '../components/TooFewActivitiesState';
@@ -16,7 +17,9 @@ const DayComparison = ({
   const dayPair = useDayPair(dayRanges);
   const [{ catalog }] = dayRanges;
   const dates = dayRanges.map(range => range.fromDate);
-  const pickedIds = [selection.activityId];
+  const differences = listTopDifferences(dayPair, catalog);
+  const mostChangedId = differences[0]?.activity.id ?? null;
+  const pickedIds = [selection.activityId ?? mostChangedId];
   const activities = resolveActivities({
     pickedIds,
     catalog,
@@ -52,6 +55,7 @@ const DayComparison = ({
         onDatesChange={handleDatesChange}
       />
       <DayDifferences
+        differences={differences}
         dayPair={dayPair}
         dates={dates}
         catalog={catalog}

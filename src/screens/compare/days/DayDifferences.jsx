@@ -5,7 +5,6 @@ import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
 import { GROUP_ICONS } from '../../../constants/groupIcons';
 import { useFormatters } from '../../../context/DeviceContext';
-import { listTopDifferences } from '../../../domain/comparison/dayDifferences';
 import NoDifferencesNotice from '../components/NoDifferencesNotice';
 import { describeDifference, formatDelta } from './dayTexts';
 
@@ -19,10 +18,9 @@ const getEmptyReason = ({ slicesBySide, cutoffMinute }, [dateA, dateB]) => {
   return cutoffMinute === null ? 'emptyDays' : 'emptyUntilCutoff';
 };
 
-const DayDifferences = ({ dayPair, dates, catalog, onSelect }) => {
+const DayDifferences = ({ differences, dayPair, dates, catalog, onSelect }) => {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
-  const differences = listTopDifferences(dayPair, catalog);
   const dayTitles = dates.map(date => formatRelativeDay(date, 'short'));
 
   if (differences.length === 0) {
