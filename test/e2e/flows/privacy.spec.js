@@ -6,6 +6,7 @@ import {
   readDownload,
   submitExportForm,
 } from '../support/fileActions';
+import { fillInput } from '../support/fillInput';
 import { getButton, openApp, openTab, test } from '../support/fixtures';
 
 test('the free features make no request outside their own origin', async ({
@@ -25,7 +26,7 @@ test('the free features make no request outside their own origin', async ({
   }
   await getButton(page, 'Get started').click();
 
-  await getButton(page, /Food and drink/).click();
+  await getButton(page, 'Add Food and drink').click();
   await getButton(page, 'Log Coffee').click();
   await getButton(page, 'Add a photo').click();
   await chooseFiles(page, 'Choose from library', {
@@ -38,8 +39,8 @@ test('the free features make no request outside their own origin', async ({
   await getButton(page, 'Start focus').click();
   await openTab(page, 'History');
   await getButton(page, 'Search').click();
-  await page.locator('input').fill('coffee');
-  await getButton(page, /^Coffee/).waitFor();
+  await fillInput(page, 'Search your records', 'coffee');
+  await getButton(page, /^Today, Coffee, /).waitFor();
   await getButton(page, 'Back').click();
   await openTab(page, 'Insights');
   await openYourDataRow(page, 'Export a backup');
