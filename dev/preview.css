@@ -70,3 +70,9 @@ body {
 [role='dialog'] > div {
   overflow: clip !important;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, a FlashList mounts every row. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -87,7 +87,7 @@ export const SERVICE_STATE_CONTROLS = {
       options: { succeed: null, fail: { message: 'The disk is full' } },
     },
     {
-      title: 'Next launch',
+      title: 'Each launch',
       serviceName: 'storage',
       property: 'openError',
       options: {

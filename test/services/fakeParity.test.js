@@ -1,3 +1,4 @@
+import { NativeModules } from 'react-native';
 import { createServices } from '../../src/services/createServices';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeDateTimePicker } from '../fakes/fakeDateTimePicker';
@@ -19,6 +20,11 @@ jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-mmkv', () => ({}));
 jest.mock('react-native-quick-base64', () => ({}));
 jest.mock('react-native-quick-crypto', () => ({}));
+
+NativeModules.HourgroveWatch = {
+  addListener: () => {},
+  removeListeners: () => {},
+};
 
 const realServices = createServices();
 const fakeServices = {
