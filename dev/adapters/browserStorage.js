@@ -1,6 +1,7 @@
 import { delMany, getMany, set, setMany } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { createStorageFailures } from '../../test/fakes/createStorageFailures';
 import { PHOTO_DIRECTORY, PHOTO_KEY } from '../../test/fakes/fakeStorage';
 import {
   createSqlJsDatabase,
@@ -31,16 +32,10 @@ const listItemKeys = () =>
 
 const removeItem = key => localStorage.removeItem(ITEM_PREFIX + key);
 
-/** `state.openError` and `state.writeError` inject failures, as in tests. */
 export const createBrowserStorage = fileSystem => {
-  const state = { openError: null, writeError: null };
+  const { state, assertOpenable, assertWritable, wrapDatabase } =
+    createStorageFailures();
   let opened = null;
-
-  const assertWritable = () => {
-    if (state.writeError) {
-      throw state.writeError;
-    }
-  };
 
   const keyValueStorage = {
     getItem: key => JSON.parse(localStorage.getItem(ITEM_PREFIX + key)),
@@ -53,9 +48,7 @@ export const createBrowserStorage = fileSystem => {
   };
 
   const openStorage = async () => {
-    if (state.openError) {
-      throw state.openError;
-    }
+    assertOpenable();
     const { connection, journal } = await loadConnection();
     const database = createSqlJsDatabase(connection, async writes => {
       assertWritable();
@@ -64,7 +57,7 @@ export const createBrowserStorage = fileSystem => {
     });
     opened = { connection, database };
     return {
-      database,
+      database: wrapDatabase(database),
       keyValueStorage,
       photoDirectory: PHOTO_DIRECTORY,
       photoKey: PHOTO_KEY,

@@ -1,26 +1,15 @@
 import initSqlJs from 'sql.js';
+import { createStorageFailures } from './createStorageFailures';
 import { createSqlJsDatabase } from './sqlJsDatabase';
 
 export const PHOTO_DIRECTORY = '/data/photos';
 export const PHOTO_KEY = new Uint8Array(32).fill(7);
 
-/**
- * In-memory storage that keeps its data across `closeStorage`. While they are
- * set, `state.openError` fails each open and `state.writeError` each write.
- */
+/** In-memory storage that keeps its data across `closeStorage`. */
 export const createFakeStorage = fileSystem => {
-  const state = {
-    connection: null,
-    items: new Map(),
-    openError: null,
-    writeError: null,
-  };
-
-  const assertWritable = () => {
-    if (state.writeError) {
-      throw state.writeError;
-    }
-  };
+  const { state, assertOpenable, assertWritable, wrapDatabase } =
+    createStorageFailures();
+  Object.assign(state, { connection: null, items: new Map() });
 
   const keyValueStorage = {
     getItem: key => JSON.parse(state.items.get(key) ?? 'null'),
@@ -35,13 +24,13 @@ export const createFakeStorage = fileSystem => {
   return {
     state,
     openStorage: async () => {
-      if (state.openError) {
-        throw state.openError;
-      }
+      assertOpenable();
       const { Database } = await initSqlJs();
       state.connection ??= new Database();
       return {
-        database: createSqlJsDatabase(state.connection, assertWritable),
+        database: wrapDatabase(
+          createSqlJsDatabase(state.connection, assertWritable),
+        ),
         keyValueStorage,
         photoDirectory: PHOTO_DIRECTORY,
         photoKey: PHOTO_KEY,

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { BASIC_CATALOG } from '../support/builders';
+import { openTab, pressButton, renderApp } from '../support/renderApp';
+
+const openSettingsRow = async name => {
+  await openTab('Settings');
+  await pressButton(name);
+};
+
+const openScreenWithStorageState = async (openScreen, storageState) => {
+  const app = await renderApp({ records: BASIC_CATALOG });
+  Object.assign(app.services.storage.state, storageState);
+  await openScreen();
+  return app;
+};
+
+describe.each([
+  ['Focus', () => openTab('Focus'), 'Start focus'],
+  ['History', () => openTab('History'), 'No hours logged'],
+  ['Your data', () => openSettingsRow('Your data'), 'Kept on this phone'],
+])('%s', (_name, openScreen, loadedText) => {
+  const failureState = { transactionError: new Error('disk I/O error') };
+
+  it('shows a skeleton while it loads', async () => {
+    await openScreenWithStorageState(openScreen, { isSuspended: true });
+
+    expect(
+      screen.getByRole('progressbar', { name: 'Loading' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows an error instead of its content after a failed read', async () => {
+    await openScreenWithStorageState(openScreen, failureState);
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(screen.queryByText(loadedText)).toBeNull();
+  });
+
+  it('loads on retry', async () => {
+    const app = await openScreenWithStorageState(openScreen, failureState);
+    app.services.storage.state.transactionError = null;
+
+    await pressButton('Try again');
+
+    expect(screen.getByText(loadedText)).toBeOnTheScreen();
+  });
+});
