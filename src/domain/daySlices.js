@@ -1,7 +1,7 @@
 import { bisector } from 'd3-array';
 import { clipIntervals } from './intervals';
 import { getLocalDay } from './localTime';
-import { getActiveIntervals } from './timers';
+import { getActiveEnd, getActiveIntervals } from './timers';
 
 /**
  * The part of an entry or a focus session that falls on one day.
@@ -32,7 +32,7 @@ export const sliceByDay = ({ clock, records, dates, now }) => {
     const days = daysByZone[record.timeZone];
     const activeIntervals = getActiveIntervals(record, now);
     // A record without duration occupies the millisecond at which it starts.
-    const endAt = Math.max(record.endAt ?? now, record.startAt + 1);
+    const endAt = Math.max(getActiveEnd(record, now), record.startAt + 1);
 
     for (
       let index = findDayIndex(days, record.startAt);

@@ -1,6 +1,10 @@
 import { AppError } from './AppError';
 import { getFieldValueError, getTextError } from './fieldValidation';
 
+// An earlier year is mistyped, and a backup or the watch could not represent it.
+const MIN_YEAR = 1971;
+const MIN_TIMESTAMP_MS = Date.UTC(MIN_YEAR, 0);
+
 const isSameValue = (left, right) =>
   JSON.stringify(left) === JSON.stringify(right);
 
@@ -11,6 +15,23 @@ export const getEntryChanges = (savedEntry, properties) =>
       ([name, value]) => !isSameValue(value, savedEntry[name]),
     ),
   );
+
+const getTimeError = (name, timestampMs, now) => {
+  if (timestampMs < MIN_TIMESTAMP_MS) {
+    return new AppError(
+      'TIME_TOO_EARLY',
+      `${name} must be at least ${MIN_TIMESTAMP_MS}, received ${timestampMs}`,
+      { year: MIN_YEAR },
+    );
+  }
+  if (timestampMs > now) {
+    return new AppError(
+      'TIME_IN_FUTURE',
+      `${name} must be at most ${now}, received ${timestampMs}`,
+    );
+  }
+  return null;
+};
 
 const getOrderError = ({ startAt, endAt }) =>
   endAt > startAt
@@ -31,13 +52,10 @@ export const listEntryErrors = (
   entry,
   { fields, savedEntry, now, validatesAllFields = false },
 ) => {
-  const getFutureError = name =>
-    entry[name] > now && entry[name] !== savedEntry?.[name]
-      ? new AppError(
-          'TIME_IN_FUTURE',
-          `${name} must be at most ${now}, received ${entry[name]}`,
-        )
-      : null;
+  const getBoundError = name =>
+    entry[name] === savedEntry?.[name]
+      ? null
+      : getTimeError(name, entry[name], now);
   const hasEnd = entry.kind === 'timed' && entry.endAt !== null;
   const changedFields = fields.filter(
     ({ id }) =>
@@ -47,10 +65,10 @@ export const listEntryErrors = (
   );
 
   return [
-    { path: ['startAt'], error: getFutureError('startAt') },
+    { path: ['startAt'], error: getBoundError('startAt') },
     {
       path: ['endAt'],
-      error: hasEnd ? (getFutureError('endAt') ?? getOrderError(entry)) : null,
+      error: hasEnd ? (getBoundError('endAt') ?? getOrderError(entry)) : null,
     },
     ...changedFields.map(field => ({
       path: ['values', field.id],

@@ -10,6 +10,7 @@ import {
   getMinuteRange,
   getTimestampAtMinute,
 } from './localTime';
+import { getActiveEnd } from './timers';
 
 const MIN_GAP_MS = 20 * MINUTE_MS;
 
@@ -37,11 +38,11 @@ export const projectInterval = (axisDay, slice, interval) => {
   return { startAt, endAt: Math.max(converted.endAt, startAt + 1) };
 };
 
-/** Returns the slice's extent on the axis, with pauses and planned time. */
+/** Returns the slice's extent on the axis, with planned time and resumed pauses. */
 export const getSliceSpan = (axisDay, slice, now) =>
   projectInterval(axisDay, slice, {
     startAt: Math.max(slice.record.startAt, slice.day.startAt),
-    endAt: Math.min(slice.record.endAt ?? now, slice.day.endAt),
+    endAt: Math.min(getActiveEnd(slice.record, now), slice.day.endAt),
   });
 
 /** Returns the elapsed intervals of at least MIN_GAP_MS outside `spans`. */

@@ -14,6 +14,7 @@ import {
   BLOCK_SPACING,
   createTimelineScale,
 } from './timelineScale';
+import { getActiveEnd } from './timers';
 
 const MIN_SEGMENT_HEIGHT = 2;
 const NOW_VIEWPORT_RATIO = 0.75;
@@ -42,9 +43,9 @@ const getFrame = (getOffset, { startAt, endAt }) => ({
 });
 
 const listSegments = ({ day, now, getOffset }, slice, blockTop) => {
-  const { startAt, endAt } = slice.record;
+  const { record } = slice;
   const plannedIntervals = clipIntervals(
-    [{ startAt, endAt: endAt ?? now }],
+    [{ startAt: record.startAt, endAt: getActiveEnd(record, now) }],
     Math.max(now, slice.day.startAt),
     slice.day.endAt,
   );

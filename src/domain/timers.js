@@ -30,6 +30,14 @@ export const getActiveIntervals = (timer, untilAt) => {
 export const getActiveMs = (timer, now) =>
   sumDurations(getActiveIntervals(timer, now));
 
+/** Returns the end of `timer` without a final pause that was never resumed. */
+export const getActiveEnd = (timer, now) => {
+  const lastPause = timer.pauses.at(-1);
+  const endsInPause =
+    lastPause !== undefined && lastPause.endAt === timer.endAt;
+  return endsInPause ? lastPause.startAt : (timer.endAt ?? now);
+};
+
 /** An open pause ends at `endAt`, and stays open if that is null. */
 export const clipPauses = (pauses, startAt, endAt) =>
   clipIntervals(

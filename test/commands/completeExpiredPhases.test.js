@@ -70,6 +70,26 @@ describe('an expired focus phase', () => {
   });
 });
 
+describe('a focus phase that expires after a zone change', () => {
+  const SESSION = buildRunningSession({
+    timeZone: 'Asia/Tokyo',
+    linkedActivityId: 'deep-work',
+  });
+
+  it('starts its break in its own zone', async () => {
+    const { listFocusSessions } = await launchWithSessions('17:00', [SESSION]);
+
+    const [, breakSession] = await listFocusSessions();
+    expect(breakSession.timeZone).toBe('Asia/Tokyo');
+  });
+
+  it('logs its entry in its own zone', async () => {
+    const { listEntries } = await launchWithSessions('17:00', [SESSION]);
+
+    expect(await listEntries()).toMatchObject([{ timeZone: 'Asia/Tokyo' }]);
+  });
+});
+
 describe('an open focus phase', () => {
   it('does not expire while paused', async () => {
     const { listFocusSessions } = await launchWithSessions('17:00', [

@@ -83,6 +83,7 @@ describe('updateEntry', () => {
   it.each([
     ['END_NOT_AFTER_START', { endAt: parseTime('09:00') }],
     ['TIME_IN_FUTURE', { endAt: parseTime('14:31') }],
+    ['TIME_TOO_EARLY', { startAt: parseTime('0027-01-14T09:00') }],
     ['NUMBER_ABOVE_MAX', { values: { amount: 12 } }],
     ['FIELD_REQUIRED', { values: {} }],
     ['ENTRY_TEXT_TOO_LONG', { note: 'a'.repeat(2001) }],

@@ -54,6 +54,15 @@ describe('startTimer', () => {
     ]);
   });
 
+  it('stores the current zone of the device', async () => {
+    const { services, runCommand } = await createContext();
+    services.clock.state.timeZone = 'Asia/Tokyo';
+
+    const entry = await runCommand(startTimer, DEEP_WORK);
+
+    expect(entry.timeZone).toBe('Asia/Tokyo');
+  });
+
   it('rejects an activity that does not exist', async () => {
     const testContext = await createContext();
 
@@ -85,6 +94,16 @@ describe('the auto-stop limit', () => {
     expect(await testContext.listEntries()).toMatchObject([
       { state: 'autoStopped', endAt: parseTime('10:20') },
     ]);
+  });
+
+  it('is applied on foreground', async () => {
+    const { setTime, enterForeground, listEntries } =
+      await createContextWithTimer();
+    setTime('09:40');
+
+    await enterForeground();
+
+    expect(await listEntries()).toMatchObject([{ state: 'autoStopped' }]);
   });
 
   it('changes nothing when it is applied twice', async () => {

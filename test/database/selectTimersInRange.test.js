@@ -28,9 +28,15 @@ const formatIsoDate = (timestampMs, timeZone) => {
   return dateFormatsByZone[timeZone].format(timestampMs);
 };
 
-const isInRange = ({ startAt, endAt, timeZone }, { fromDate, toDate }) =>
-  formatIsoDate(startAt, timeZone) <= toDate &&
-  formatIsoDate(Math.max(startAt, endAt - 1), timeZone) >= fromDate;
+const isInRange = (entry, { fromDate, toDate }) => {
+  const { startAt, endAt, pauses, timeZone } = entry;
+  const finalPause = pauses.findLast(pause => pause.endAt === endAt);
+  const lastActiveAt = (finalPause?.startAt ?? endAt) - 1;
+  return (
+    formatIsoDate(startAt, timeZone) <= toDate &&
+    formatIsoDate(Math.max(startAt, lastActiveAt), timeZone) >= fromDate
+  );
+};
 
 const getIdSet = entries => new Set(entries.map(entry => entry.id));
 

@@ -30,6 +30,20 @@ describe('the day of an entry', () => {
     expect(sliceEntries(entries, { date: '2027-01-15' })).toHaveLength(1);
   });
 
+  it.each([
+    ['paused', null],
+    ['stopped', '2027-01-15T08:00'],
+  ])('excludes a day inside the final pause of a %s timer', (state, end) => {
+    const entry = buildEntry({
+      state,
+      start: '2027-01-13T14:00',
+      end,
+      pauses: [buildInterval('2027-01-13T15:37', end)],
+    });
+
+    expect(sliceEntries([entry])).toEqual([]);
+  });
+
   it('excludes the day that starts when the entry ends', () => {
     const entries = [buildEntry({ start: '23:00', end: '2027-01-15T00:00' })];
 

@@ -116,6 +116,17 @@ describe('gaps', () => {
     ]);
   });
 
+  it('start where the final pause of an entry starts', () => {
+    const entry = buildEntry({
+      end: '14:30',
+      pauses: [buildInterval('09:30', '14:30')],
+    });
+
+    const { gaps } = buildTimelineLayout([entry]);
+
+    expect(gaps.at(-1).startAt).toBe(parseTime('09:30'));
+  });
+
   it('last at least 20 minutes', () => {
     const { gaps } = buildTimelineLayout(
       buildEntries('00:00-09:00', '09:19-10:00', '10:20-23:59'),
