@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormatters } from '../context/DeviceContext';
 import AppText from './AppText';
@@ -19,4 +20,4 @@ const DayAxis = () => {
   );
 };
 
-export default DayAxis;
+export default memo(DayAxis);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import Icon from './Icon';
@@ -29,4 +30,4 @@ const IconTile = ({ icon, color = 'primary', size = 40, isFilled = false }) => {
   );
 };
 
-export default IconTile;
+export default memo(IconTile);

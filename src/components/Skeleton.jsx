@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import i18n from '../localization/i18n';
 
 /** Reserves the space of loading cards, one for each of `heights`. */
 const Skeleton = ({ heights }) => {
-  const { t } = useTranslation();
-
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('common.loading')}
+      aria-label={i18n.t('common.loading')}
       className="gap-3"
     >
       {heights.map((height, index) => (

@@ -12,15 +12,18 @@ const Touchable = ({
   role = 'button',
   disabled = false,
   style,
+  pressedStyle,
   onPressIn,
   onPressOut,
   ...pressableProps
 }) => {
   const [isPressed, setIsPressed] = useState(false);
-  const pressedStyle = useReducedMotion()
+  const defaultPressedStyle = useReducedMotion()
     ? REDUCED_MOTION_PRESSED_STYLE
     : PRESSED_STYLE;
-  const stateStyle = disabled ? DISABLED_STYLE : isPressed && pressedStyle;
+  const stateStyle = disabled
+    ? DISABLED_STYLE
+    : isPressed && (pressedStyle ?? defaultPressedStyle);
 
   const handlePressIn = event => {
     setIsPressed(true);

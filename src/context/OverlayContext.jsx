@@ -35,5 +35,6 @@ export const useIsTopOverlay = () => {
     return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
   }, [overlayId, setOverlayIds]);
 
-  return overlayIds.at(-1) === overlayId;
+  // An overlay that has yet to register is the newest one.
+  return !overlayIds.slice(0, -1).includes(overlayId);
 };

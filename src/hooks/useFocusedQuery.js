@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { DATA_ONLY_OPTIONS } from './queryOptions';
 
 /**
  * Runs an RTK Query hook only while the screen is focused, so that a write does
  * not reload hidden screens. A hidden screen keeps its last `data`.
  */
 export const useFocusedQuery = (useQuery, argument) =>
-  useQuery(argument, { skip: !useIsFocused() });
+  useQuery(argument, { ...DATA_ONLY_OPTIONS, skip: !useIsFocused() });

@@ -3,6 +3,7 @@ import { useServices } from '../context/ServicesContext';
 import { useGetPermissionStatusQuery } from '../store/externalApi';
 import { requestPermission } from '../store/requestPermission';
 import { runWithErrorToast } from '../utils/toasts';
+import { DATA_ONLY_OPTIONS } from './queryOptions';
 
 /**
  * `status` is a PermissionStatus, or undefined until `query` has succeeded.
@@ -12,7 +13,7 @@ import { runWithErrorToast } from '../utils/toasts';
 export const usePermission = serviceName => {
   const dispatch = useDispatch();
   const { healthSource, linking } = useServices();
-  const query = useGetPermissionStatusQuery(serviceName);
+  const query = useGetPermissionStatusQuery(serviceName, DATA_ONLY_OPTIONS);
 
   const showPrompt = () =>
     runWithErrorToast(() => dispatch(requestPermission(serviceName)));

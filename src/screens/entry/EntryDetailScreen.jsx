@@ -5,6 +5,7 @@ import DetailHeader from '../../components/DetailHeader';
 import EmptyState from '../../components/EmptyState';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
+import { DATA_ONLY_OPTIONS } from '../../hooks/queryOptions';
 import { useGetEntryDetailQuery } from '../../store/entryApi';
 import EntryEditor from './components/EntryEditor';
 
@@ -12,7 +13,7 @@ const SKELETON_HEIGHTS = [62, 276, 134];
 
 const EntryDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const query = useGetEntryDetailQuery(route.params.entryId);
+  const query = useGetEntryDetailQuery(route.params.entryId, DATA_ONLY_OPTIONS);
 
   // The editor stays mounted if a later read fails, so that its input is kept.
   if (query.data?.entry) {

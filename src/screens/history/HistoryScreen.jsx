@@ -1,10 +1,6 @@
-import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import IconButton from '../../components/IconButton';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
 import { useDevice } from '../../context/DeviceContext';
 import {
   DAYS_PER_WEEK,
@@ -14,13 +10,13 @@ import {
 import { addDays } from '../../domain/localTime';
 import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { useGetEntryRangeQuery } from '../../store/databaseApi';
+import HistoryHeader from './components/HistoryHeader';
 import MonthCard from './components/MonthCard';
 import WeekCard from './components/WeekCard';
 
 const SKELETON_HEIGHTS = [252, 336];
 
 const HistoryScreen = ({ navigation }) => {
-  const { t } = useTranslation();
   const { todayDate } = useDevice();
   const [selectedMonth, setSelectedMonth] = useState(null);
   const month = selectedMonth ?? getMonthStart(todayDate);
@@ -39,18 +35,7 @@ const HistoryScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen
-      hasTabBar
-      header={
-        <ScreenHeader caption={t('history.caption')} title={t('tabs.history')}>
-          <IconButton
-            icon={faMagnifyingGlass}
-            label={t('common.search')}
-            onPress={() => navigation.navigate('Search')}
-          />
-        </ScreenHeader>
-      }
-    >
+    <Screen hasTabBar header={<HistoryHeader />}>
       <QueryContent
         queries={[weekQuery, monthQuery]}
         skeletonHeights={SKELETON_HEIGHTS}

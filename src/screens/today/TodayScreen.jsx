@@ -1,20 +1,17 @@
 import { useState } from 'react';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
-import { useDevice } from '../../context/DeviceContext';
 import { isActive } from '../../domain/catalog';
-import { useFocusedQuery } from '../../hooks/useFocusedQuery';
-import { useGetTodayQuery } from '../../store/entryApi';
 import LogFeedback from './components/LogFeedback';
 import TodayContent from './components/TodayContent';
 import TodayHeader from './components/TodayHeader';
 import { useLoggingActions } from './hooks/useLoggingActions';
+import { useTodayQuery } from './hooks/useTodayQuery';
 
 const SKELETON_HEIGHTS = [128, 182, 130];
 
 const TodayScreen = () => {
-  const { todayDate } = useDevice();
-  const query = useFocusedQuery(useGetTodayQuery, todayDate);
+  const query = useTodayQuery();
   const [logResult, setLogResult] = useState(null);
   const actions = useLoggingActions(setLogResult);
   const catalog = query.data?.catalog;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
@@ -25,4 +26,4 @@ const TabBarBackdrop = ({ height }) => {
   );
 };
 
-export default TabBarBackdrop;
+export default memo(TabBarBackdrop);

@@ -52,6 +52,19 @@ describe('TrackEventSheet', () => {
     expect(screen.getByText('20m today')).toBeOnTheScreen();
   });
 
+  it('saves a note for an event that has not ended', async () => {
+    const { listEntries } = await openTrackSheet({
+      settings: { opensEntrySheet: true },
+      events: [buildCalendarEvent({ start: '18:30', end: '19:30' })],
+    });
+    await pressButton('Track');
+
+    await typeText('Note', 'Bring the sketches');
+    await pressButton('Save');
+
+    expect(await listEntries()).toMatchObject([{ note: 'Bring the sketches' }]);
+  });
+
   it('offers Track again after Undo in the entry sheet', async () => {
     await openTrackSheet({ settings: { opensEntrySheet: true } });
     await pressButton('Track');

@@ -201,6 +201,33 @@ describe('time adjustment', () => {
     },
   );
 
+  it('shows the duration that Save would store', async () => {
+    await openSheet({
+      buttonName: 'Stop Deep work',
+      now: '10:00',
+      entries: [buildEntry({ start: '09:00', end: null })],
+    });
+
+    await pressControl('radio', '15 min ago');
+
+    expect(screen.getByText('Logged 45m')).toBeOnTheScreen();
+  });
+
+  it('takes a date for the end of a timer of more than a day', async () => {
+    const app = await openSheet({
+      buttonName: 'Stop Deep work',
+      now: '09:00',
+      entries: [buildEntry({ start: '2027-01-12T11:37', end: null })],
+    });
+
+    await pressButton('End date');
+    await pickDateOrTime('2027-01-12');
+    await pressButton('End time');
+    await pickDateOrTime('12:00');
+
+    expect((await saveEntry(app)).endAt).toBe(parseTime('2027-01-12T12:00'));
+  });
+
   it('blocks Save for a time in the future', async () => {
     await openSheet();
 

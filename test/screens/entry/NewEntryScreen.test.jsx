@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { buildField, buildInterval, TODAY } from '../../support/builders';
 import { buildRecords } from '../../support/buildRecords';
 import { navigateFromToday } from '../../support/navigateFromToday';
-import { pressButton, pressControl, renderApp } from '../../support/renderApp';
+import {
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 
 const openNewEntry = async (params, records = buildRecords()) => {
   const app = await renderApp({ now: '14:30:20', records });
@@ -47,6 +52,21 @@ describe('NewEntryScreen', () => {
     await pressButton('Save');
 
     expect(await app.listEntries()).toMatchObject([{ kind: 'moment' }]);
+  });
+
+  it('moves an end time before the start to the next day', async () => {
+    const app = await openNewEntry(
+      buildInterval('2027-01-13T23:00', '2027-01-13T23:30'),
+    );
+    await pressControl('radio', 'Meeting');
+
+    await pressButton('End time');
+    await pickDateOrTime('07:00');
+    await pressButton('Save');
+
+    expect(await app.listEntries()).toMatchObject([
+      buildInterval('2027-01-13T23:00', '2027-01-14T07:00'),
+    ]);
   });
 
   it('disables Save without an activity', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Circle } from 'react-native-svg';
 import { MINUTE_MS } from '../../../src/domain/durations';
 import { BASIC_CATALOG, buildEntry, buildMoment } from '../../support/builders';
 import {
@@ -104,6 +105,30 @@ describe('the month calendar', () => {
       expect(initials.map(text => text.props.children).join('')).toBe(
         expectedInitials,
       );
+    },
+  );
+});
+
+describe('the rings', () => {
+  it.each([
+    { firstDayOfWeek: 1, columnIndex: 6, centerY: 72 },
+    { firstDayOfWeek: 0, columnIndex: 0, centerY: 120 },
+  ])(
+    'mark Sunday 10 January in column $columnIndex when firstDayOfWeek is $firstDayOfWeek',
+    async ({ firstDayOfWeek, columnIndex, centerY }) => {
+      await renderHistory([], {
+        now: '2027-01-10T12:00',
+        configureServices: ({ locale }) =>
+          Object.assign(locale.state, { firstDayOfWeek }),
+      });
+
+      const columns = screen.getAllByTestId('ring-column', {
+        includeHiddenElements: true,
+      });
+
+      expect(
+        within(columns[columnIndex]).UNSAFE_getByType(Circle).props.cy,
+      ).toBe(centerY);
     },
   );
 });

@@ -21,6 +21,12 @@ describe('TimerCard', () => {
     expect(screen.getByText('stops at 10:30')).toBeOnTheScreen();
   });
 
+  it('shows the date of a start before today', async () => {
+    await renderTimer({ start: '2027-01-11T08:06' });
+
+    expect(screen.getByText('since 11 Jan, 08:06')).toBeOnTheScreen();
+  });
+
   it('excludes paused time from its digits', async () => {
     const app = await renderTimer();
     await pressButton('Pause Deep work');

@@ -8,7 +8,7 @@ import CalendarPrompt from './CalendarPrompt';
 import TodayEvents from './TodayEvents';
 
 /** `onEntryLogged` receives the result of `trackCalendarEvent`. */
-const CalendarSection = ({ onEntryLogged }) => {
+const CalendarSection = ({ groups, onEntryLogged }) => {
   const { t } = useTranslation();
   const { query, status } = usePermission('calendarSource');
   const hasSelection = useSetting('calendarIds').length > 0;
@@ -19,7 +19,7 @@ const CalendarSection = ({ onEntryLogged }) => {
       return <CalendarErrorNotice onRetry={query.refetch} />;
     }
     if (status === 'granted' && hasSelection) {
-      return <TodayEvents onEntryLogged={onEntryLogged} />;
+      return <TodayEvents groups={groups} onEntryLogged={onEntryLogged} />;
     }
     return status && !isPromptDismissed ? <CalendarPrompt /> : null;
   };

@@ -1,4 +1,5 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -39,11 +40,11 @@ const EventRow = ({ event, color, isTracked, onTrack }) => {
           label={t('calendar.trackLabel', { title })}
           variant="secondary"
           size="small"
-          onPress={onTrack}
+          onPress={() => onTrack(event)}
         />
       )}
     </View>
   );
 };
 
-export default EventRow;
+export default memo(EventRow);

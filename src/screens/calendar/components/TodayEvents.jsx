@@ -9,36 +9,36 @@ import { useDevice } from '../../../context/DeviceContext';
 import { isSameOccurrence } from '../../../domain/calendarEvents';
 import { isActive } from '../../../domain/catalog';
 import { findById } from '../../../domain/catalogItems';
+import { DATA_ONLY_OPTIONS } from '../../../hooks/queryOptions';
+import { useFocusedQuery } from '../../../hooks/useFocusedQuery';
 import { useSetting } from '../../../hooks/useSettings';
 import {
   useGetCalendarsQuery,
   useGetTodayEventsQuery,
   useGetTrackedOccurrencesQuery,
 } from '../../../store/calendarApi';
-import { useGetCatalogQuery } from '../../../store/databaseApi';
 import CalendarErrorNotice from './CalendarErrorNotice';
 import EventRow from './EventRow';
 import TrackEventSheet from './TrackEventSheet';
 
-const TodayEvents = ({ onEntryLogged }) => {
+const TodayEvents = ({ groups, onEntryLogged }) => {
   const { t } = useTranslation();
   const { todayDate, timeZone } = useDevice();
   const calendarIds = useSetting('calendarIds');
   const [selectedEvent, setSelectedEvent] = useState(null);
 
-  const catalogQuery = useGetCatalogQuery();
-  const calendarsQuery = useGetCalendarsQuery();
-  const eventsQuery = useGetTodayEventsQuery({
-    calendarIds,
-    todayDate,
-    timeZone,
-  });
+  const calendarsQuery = useGetCalendarsQuery(undefined, DATA_ONLY_OPTIONS);
+  const eventsQuery = useGetTodayEventsQuery(
+    { calendarIds, todayDate, timeZone },
+    DATA_ONLY_OPTIONS,
+  );
   const events = eventsQuery.data;
-  const trackedQuery = useGetTrackedOccurrencesQuery(
+  const trackedQuery = useFocusedQuery(
+    useGetTrackedOccurrencesQuery,
     events ? events.map(event => event.startAt) : skipToken,
   );
 
-  const queries = [catalogQuery, calendarsQuery, eventsQuery, trackedQuery];
+  const queries = [calendarsQuery, eventsQuery, trackedQuery];
   const failedQueries = queries.filter(query => query.isError);
   if (failedQueries.length > 0) {
     return (
@@ -72,14 +72,14 @@ const TodayEvents = ({ onEntryLogged }) => {
             isTracked={trackedQuery.data.some(occurrence =>
               isSameOccurrence(occurrence, event),
             )}
-            onTrack={() => setSelectedEvent(event)}
+            onTrack={setSelectedEvent}
           />
         ))}
       </ListCard>
       {selectedEvent && (
         <TrackEventSheet
           event={selectedEvent}
-          activeGroups={catalogQuery.data.groups.filter(isActive)}
+          activeGroups={groups.filter(isActive)}
           onTracked={onEntryLogged}
           onClose={() => setSelectedEvent(null)}
         />

@@ -8,6 +8,7 @@ import ActivityPickerSheet from '../../../components/ActivityPickerSheet';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import FormSheet from '../../../components/FormSheet';
+import { findById } from '../../../domain/catalogItems';
 import {
   namedActivitySchema,
   suggestNamedActivity,
@@ -33,6 +34,12 @@ const TrackEventSheet = ({ event, activeGroups, onTracked, onClose }) => {
       onClose();
       onTracked(value);
     }
+  };
+
+  const handleActivitySelect = activityId => {
+    const activities = activeGroups.flatMap(group => group.activities);
+    const { groupId, name } = findById(activities, activityId);
+    handleTrack({ groupId, activityName: name });
   };
 
   return (
@@ -69,7 +76,7 @@ const TrackEventSheet = ({ event, activeGroups, onTracked, onClose }) => {
         <ActivityPickerSheet
           title={t('calendar.trackSheet.pickerTitle')}
           groups={activeGroups}
-          onSelect={activityId => handleTrack({ activityId })}
+          onSelect={handleActivitySelect}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,19 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import ListRow from '../../../components/ListRow';
 import { GROUP_ICONS } from '../../../constants/groupIcons';
 import { getActivityWithGroup } from '../../../domain/catalog';
 import { formatDuration } from '../../../localization/formatDuration';
+import i18n from '../../../localization/i18n';
 import { joinDetails } from '../../../localization/joinDetails';
 
 const ActivityTotalRow = ({ total, catalog, onOpen }) => {
-  const { t } = useTranslation();
   const { activity, group } = getActivityWithGroup(catalog, total.activityId);
   const count = total.slices.length;
   const hasTimedEntries = count > total.momentCount;
   const amount = hasTimedEntries
     ? formatDuration(total.totalMs)
-    : t('day.repeatCount', { count });
+    : i18n.t('day.repeatCount', { count });
 
   return (
     <ListRow
@@ -22,9 +21,9 @@ const ActivityTotalRow = ({ total, catalog, onOpen }) => {
       title={activity.name}
       subtitle={joinDetails([
         group.name,
-        hasTimedEntries && t('day.entryCount', { count }),
+        hasTimedEntries && i18n.t('day.entryCount', { count }),
       ])}
-      label={t('day.totalLabel', { name: activity.name, amount })}
+      label={i18n.t('day.totalLabel', { name: activity.name, amount })}
       trailing={
         <AppText variant="label" weight="bold">
           {amount}

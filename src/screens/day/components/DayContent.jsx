@@ -9,11 +9,10 @@ import { getInitialScrollOffset } from '../../../domain/timelineLayout';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useDayModel } from '../hooks/useDayModel';
 import { useTimelineLayout } from '../hooks/useTimelineLayout';
-import ActivityTotalsCard from './ActivityTotalsCard';
+import DayCards from './DayCards';
 import DayOverviewCard from './DayOverviewCard';
 import EmptyDayCard from './EmptyDayCard';
 import ReflectionsCard from './ReflectionsCard';
-import TimelineCard from './TimelineCard';
 import ViewportIndicator from './ViewportIndicator';
 
 // The content scrolls behind the rounded corners of the overview card.
@@ -79,16 +78,18 @@ const DayContent = ({ dayRecords }) => {
         onScroll={handleScroll}
       >
         {hasRecords ? (
-          <TimelineCard
+          <DayCards
             dayModel={dayModel}
             layout={layout}
+            reflections={dayRecords.reflections}
             scrollOffset={scrollOffset}
           />
         ) : (
-          <EmptyDayCard date={date} />
+          <>
+            <EmptyDayCard date={date} />
+            <ReflectionsCard date={date} reflections={dayRecords.reflections} />
+          </>
         )}
-        <ReflectionsCard date={date} reflections={dayRecords.reflections} />
-        {hasRecords && <ActivityTotalsCard dayModel={dayModel} />}
       </Animated.ScrollView>
     </>
   );

@@ -32,6 +32,7 @@ const EntryBlock = ({
   const summary = useEntrySummary(entry, catalog, now);
   const color = getActivityColor(summary.group, summary.activity);
   const { tint } = getAccent(summary.group.color);
+  const isFilled = block.segments.some(({ height }) => height >= frame.height);
 
   return (
     <Touchable
@@ -42,10 +43,12 @@ const EntryBlock = ({
       onPress={() => onOpen(block.slices)}
     >
       {/* The outline connects the segments on both sides of a pause. */}
-      <View
-        className="absolute inset-0 rounded-[10px] border bg-surface"
-        style={{ borderColor: tint }}
-      />
+      {!isFilled && (
+        <View
+          className="absolute inset-0 rounded-[10px] border bg-surface"
+          style={{ borderColor: tint }}
+        />
+      )}
       {block.segments.map((segment, index) => (
         <Segment key={index} segment={segment} color={color} tint={tint} />
       ))}

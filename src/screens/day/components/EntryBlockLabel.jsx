@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { AXIS_LINE_HEIGHT } from '../../../constants/layout';
 import { joinDetails } from '../../../localization/joinDetails';
 import { MAX_TIMELINE_FONT_SCALE } from '../timelineDimensions';
 import IncompleteIcon from './IncompleteIcon';
@@ -7,7 +8,7 @@ import TimelineText from './TimelineText';
 const MIN_STATUS_WIDTH = 54;
 const MIN_REGULAR_WIDTH = 80;
 const MIN_TIME_RANGE_WIDTH = 120;
-const LINE_HEIGHTS = { axis: 14, caption: 18 };
+const LINE_HEIGHTS = { axis: AXIS_LINE_HEIGHT, caption: 18 };
 const VERTICAL_PADDING = 4;
 
 /** Shows as many of the entry's details as fit in `frame`. */
@@ -36,17 +37,29 @@ const EntryBlockLabel = ({ summary, note, frame }) => {
     return [time, joinDetails([duration, ...statuses, ...values]), note];
   };
 
+  const title = (
+    <TimelineText
+      variant={variant}
+      weight="bold"
+      className={isIncomplete ? 'shrink' : ''}
+    >
+      {activity.name}
+    </TimelineText>
+  );
+
   return (
     <View
       className={isNarrow ? 'pl-2 pr-0.5' : 'pl-3 pr-1.5'}
       style={{ paddingVertical: VERTICAL_PADDING }}
     >
-      <View className="flex-row items-center gap-1">
-        <TimelineText variant={variant} weight="bold" className="shrink">
-          {activity.name}
-        </TimelineText>
-        {isIncomplete && <IncompleteIcon />}
-      </View>
+      {isIncomplete ? (
+        <View className="flex-row items-center gap-1">
+          {title}
+          <IncompleteIcon />
+        </View>
+      ) : (
+        title
+      )}
       <TimelineText
         variant={variant}
         tone="secondary"

@@ -1,16 +1,15 @@
 import { faBullseye } from '@fortawesome/free-solid-svg-icons/faBullseye';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Icon from '../../../components/Icon';
 import { useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDuration } from '../../../localization/formatDuration';
+import i18n from '../../../localization/i18n';
 import { FOCUS_COLUMN_WIDTH, HOUR_COLUMN_WIDTH } from '../timelineDimensions';
 
 const ICON_SIZE = 9;
 
 const FocusBar = ({ interval: { startAt, endAt }, frame }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormatters();
 
@@ -18,7 +17,7 @@ const FocusBar = ({ interval: { startAt, endAt }, frame }) => {
     <View
       accessible
       role="img"
-      aria-label={t('day.focusLabel', {
+      aria-label={i18n.t('day.focusLabel', {
         time: formatTime(startAt),
         duration: formatDuration(endAt - startAt),
       })}

@@ -1,30 +1,55 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
+import { AXIS_LINE_HEIGHT } from '../../../constants/layout';
 import { useDevice, useFormatters } from '../../../context/DeviceContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { MINUTES_PER_HOUR } from '../../../domain/durations';
 import { HOUR_COLUMN_WIDTH, HOUR_ROW_HEIGHT } from '../timelineDimensions';
 
-const HourGrid = ({ ticks, nowTop }) => {
+const LINE_WIDTH = 1;
+
+const HourLine = memo(({ minuteOfDay, top }) => {
   const { uses24HourClock } = useDevice();
   const { formatHour, formatMinuteOfDay } = useFormatters();
-  const isClearOfNowLine = ({ top }) =>
-    nowTop === null || Math.abs(top - nowTop) >= HOUR_ROW_HEIGHT;
+  const { colors } = useTheme();
 
-  return ticks.filter(isClearOfNowLine).map(({ minuteOfDay, top }) => (
-    <View
-      key={top}
-      aria-hidden
-      className="absolute inset-x-0 flex-row items-center"
-      style={{ top: top - HOUR_ROW_HEIGHT / 2, height: HOUR_ROW_HEIGHT }}
-    >
-      <AppText variant="axis" tone="muted" style={{ width: HOUR_COLUMN_WIDTH }}>
+  return (
+    <>
+      <AppText
+        variant="axis"
+        tone="muted"
+        style={{ position: 'absolute', top: top - AXIS_LINE_HEIGHT / 2 }}
+      >
         {uses24HourClock
           ? formatMinuteOfDay(minuteOfDay)
           : formatHour(minuteOfDay / MINUTES_PER_HOUR)}
       </AppText>
-      <View className="h-px flex-1 bg-outline" />
+      <View
+        style={{
+          position: 'absolute',
+          top: top - LINE_WIDTH / 2,
+          left: HOUR_COLUMN_WIDTH,
+          right: 0,
+          height: LINE_WIDTH,
+          backgroundColor: colors.outline,
+        }}
+      />
+    </>
+  );
+});
+
+const HourGrid = ({ ticks, nowTop }) => {
+  const isClearOfNowLine = ({ top }) =>
+    nowTop === null || Math.abs(top - nowTop) >= HOUR_ROW_HEIGHT;
+
+  return (
+    <View aria-hidden className="absolute inset-0">
+      {ticks.filter(isClearOfNowLine).map(({ minuteOfDay, top }) => (
+        <HourLine key={top} minuteOfDay={minuteOfDay} top={top} />
+      ))}
     </View>
-  ));
+  );
 };
 
 export default HourGrid;

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
+import i18n from '../../../localization/i18n';
 import ActivityDots from './ActivityDots';
 import MarkerPill from './MarkerPill';
 import TimelineText from './TimelineText';
 
 const MomentCluster = ({ slices, frame, showsName, dayModel, onOpen }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormatters();
   const { startAt, timeZone } = slices[0].record;
   const count = slices.length;
-  const label = t('day.clusterLabel', {
+  const label = i18n.t('day.clusterLabel', {
     count,
     time: formatTime(startAt, timeZone),
   });
@@ -25,7 +24,7 @@ const MomentCluster = ({ slices, frame, showsName, dayModel, onOpen }) => {
     >
       {showsName && <ActivityDots slices={slices} catalog={dayModel.catalog} />}
       <TimelineText weight="bold">
-        {t('day.clusterCount', { count })}
+        {i18n.t('day.clusterCount', { count })}
       </TimelineText>
     </MarkerPill>
   );

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Touchable from '../../../components/Touchable';
 import { useFormatters } from '../../../context/DeviceContext';
+import i18n from '../../../localization/i18n';
 import ActivityDots from './ActivityDots';
 import StickyLabel from './StickyLabel';
 import TimelineText from './TimelineText';
 
-/** Stands for the overlapping entries that have no lane of their own. */
+/** Represents the overlapping entries that have no lane of their own. */
 const OverflowBlock = ({ block, frame, dayModel, scrollOffset, onOpen }) => {
-  const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const count = block.slices.length;
-  const label = t('day.overflowLabel', {
+  const label = i18n.t('day.overflowLabel', {
     count,
     time: formatTime(block.startAt),
   });
@@ -26,7 +25,7 @@ const OverflowBlock = ({ block, frame, dayModel, scrollOffset, onOpen }) => {
       <StickyLabel frame={frame} scrollOffset={scrollOffset}>
         <View className="items-center gap-1 py-1.5">
           <TimelineText weight="bold">
-            {t('day.overflowCount', { count })}
+            {i18n.t('day.overflowCount', { count })}
           </TimelineText>
           <ActivityDots slices={block.slices} catalog={dayModel.catalog} />
         </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import EntryListSheet from '../components/EntryListSheet';
 
 /**
@@ -10,19 +10,25 @@ export const useEntryOpener = dayModel => {
   const navigation = useNavigation();
   const [list, setList] = useState(null);
 
-  const openEntry = entry => {
-    setList(null);
-    navigation.navigate('EntryDetail', { entryId: entry.id });
-  };
+  const openEntry = useCallback(
+    entry => {
+      setList(null);
+      navigation.navigate('EntryDetail', { entryId: entry.id });
+    },
+    [navigation],
+  );
 
-  const openSlices = (slices, title) => {
-    const entries = slices.map(slice => slice.record);
-    if (entries.length === 1) {
-      openEntry(entries[0]);
-    } else {
-      setList({ title, entries });
-    }
-  };
+  const openSlices = useCallback(
+    (slices, title) => {
+      const entries = slices.map(slice => slice.record);
+      if (entries.length === 1) {
+        openEntry(entries[0]);
+      } else {
+        setList({ title, entries });
+      }
+    },
+    [openEntry],
+  );
 
   const entryListSheet = list && (
     <EntryListSheet

@@ -9,13 +9,16 @@ import FormField from '../../../components/FormField';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useDevice, useFormatters } from '../../../context/DeviceContext';
+import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { DAY_MS } from '../../../domain/durations';
 import { getWallDate, parseDate } from '../../../domain/localTime';
 import { useTimeController } from '../hooks/useTimeController';
 
-const DateTimeInput = ({ label, ...binding }) => {
+/** A picked time before `earliestAt` means the next day, unless that is after now. */
+const DateTimeInput = ({ label, earliestAt = -Infinity, ...binding }) => {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const { todayDate } = useDevice();
   const { formatRelativeDay, formatTime } = useFormatters();
   const { colors } = useTheme();
@@ -33,6 +36,16 @@ const DateTimeInput = ({ label, ...binding }) => {
     },
     { mode: 'time', icon: faClock, text: formatTime(value, binding.timeZone) },
   ];
+
+  const handlePick = pickedWallTime => {
+    const pickedAt = getTimestamp(pickedWallTime);
+    const nextDayAt = getTimestamp(pickedWallTime + DAY_MS);
+    const meansNextDay =
+      pickerMode === 'time' &&
+      pickedAt < earliestAt &&
+      nextDayAt <= clock.getCurrentTime();
+    setValue(meansNextDay ? nextDayAt : pickedAt);
+  };
 
   return (
     <FormField label={label} error={error}>
@@ -61,7 +74,7 @@ const DateTimeInput = ({ label, ...binding }) => {
           mode={pickerMode}
           initialValue={wallTime}
           maximumValue={pickerMode === 'date' ? latestWallTime : undefined}
-          onConfirm={pickedWallTime => setValue(getTimestamp(pickedWallTime))}
+          onConfirm={handlePick}
           onClose={() => setPickerMode(null)}
         />
       )}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import Card from '../../../components/Card';
 import ListCard from '../../../components/ListCard';
@@ -44,4 +45,4 @@ const EntryFormCards = ({
   );
 };
 
-export default EntryFormCards;
+export default memo(EntryFormCards);

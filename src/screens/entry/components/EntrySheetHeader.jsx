@@ -1,5 +1,6 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -8,25 +9,32 @@ import GroupHeading from '../../../components/GroupHeading';
 import Icon from '../../../components/Icon';
 import { useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { applyBounds } from '../../../domain/entryBounds';
 import { getActiveMs } from '../../../domain/timers';
 import { formatDuration } from '../../../localization/formatDuration';
 import { getLogStatus } from '../getLogStatus';
 
-const EntrySheetHeader = ({ entry, activity, group, onUndo }) => {
+/** Its caption has the time or the duration that Save would store. */
+const EntrySheetHeader = ({ control, entry, activity, group, onUndo }) => {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { colors } = useTheme();
+  const [startAt, endAt] = useWatch({ control, name: ['startAt', 'endAt'] });
   const status = getLogStatus(entry);
-  const statusParams =
-    status === 'stopped'
-      ? { duration: formatDuration(getActiveMs(entry, entry.endAt)) }
-      : { time: formatTime(entry.startAt, entry.timeZone) };
+
+  const getStatusParams = () => {
+    if (status !== 'stopped') {
+      return { time: formatTime(startAt, entry.timeZone) };
+    }
+    const draft = applyBounds(entry, { startAt, endAt });
+    return { duration: formatDuration(getActiveMs(draft, endAt)) };
+  };
 
   const caption = (
     <View className="flex-row items-center gap-1.5">
       <Icon icon={faCircleCheck} size={12} color={colors.primary} />
       <AppText variant="caption" tone="primary" className="shrink">
-        {t(`entry.status.${status}`, statusParams)}
+        {t(`entry.status.${status}`, getStatusParams())}
       </AppText>
     </View>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { HOUR_MS } from '../../../domain/durations';
+import { DAY_MS, HOUR_MS } from '../../../domain/durations';
 import { getLogStatus } from '../getLogStatus';
 import DateTimeInput from './DateTimeInput';
 import EntryTimeInputs from './EntryTimeInputs';
@@ -15,7 +15,11 @@ const EntrySheetTimeInputs = ({ control, entry }) => {
   const status = getLogStatus(entry);
   const inputProps = { control, timeZone: entry.timeZone };
 
-  if (status === 'tracked') {
+  // In a timer of more than a day, a time of day occurs twice and needs its date.
+  const exceedsOneDay =
+    status === 'stopped' && entry.endAt - entry.startAt > DAY_MS;
+
+  if (status === 'tracked' || exceedsOneDay) {
     return <EntryTimeInputs {...inputProps} />;
   }
 

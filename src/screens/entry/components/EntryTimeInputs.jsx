@@ -5,7 +5,10 @@ import TimeZoneNote from './TimeZoneNote';
 
 const EntryTimeInputs = ({ control, timeZone }) => {
   const { t } = useTranslation();
-  const [kind, endAt] = useWatch({ control, name: ['kind', 'endAt'] });
+  const [kind, startAt, endAt] = useWatch({
+    control,
+    name: ['kind', 'startAt', 'endAt'],
+  });
 
   return (
     <>
@@ -20,6 +23,7 @@ const EntryTimeInputs = ({ control, timeZone }) => {
           control={control}
           name="endAt"
           label={t('entry.end')}
+          earliestAt={startAt}
           timeZone={timeZone}
         />
       )}

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import TextField from '../../../components/TextField';
 import { isEmptyInput } from '../../../domain/fieldInputs';
 import { isRequiredField } from '../../../domain/fieldValidation';
+import i18n from '../../../localization/i18n';
 import PhotoInput from '../../photos/components/PhotoInput';
 import ChoiceInput from './ChoiceInput';
 import NumberInput from './NumberInput';
@@ -32,7 +32,6 @@ const INPUT_COMPONENTS = {
  * is an input as `getFieldInputs` returns it.
  */
 const FieldValueInput = ({ control, name, field }) => {
-  const { t } = useTranslation();
   const {
     field: { value: input, onChange },
     fieldState,
@@ -42,7 +41,7 @@ const FieldValueInput = ({ control, name, field }) => {
   // The form reports errors after a change, but Save is disabled before one.
   const error =
     isRequiredField(field) && isEmptyInput(input)
-      ? t('errors.FIELD_REQUIRED', { label: field.label })
+      ? i18n.t('errors.FIELD_REQUIRED', { label: field.label })
       : fieldState.error?.message;
 
   return (

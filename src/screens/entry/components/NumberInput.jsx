@@ -46,7 +46,6 @@ const NumberInput = ({ field, input, error, onChange }) => {
       value={input}
       error={error}
       keyboardType={allowsNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
-      returnKeyType="done"
       autoCorrect={false}
       trailing={unit}
       accessory={stepButtons}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useDevice } from '../../../context/DeviceContext';
@@ -12,7 +12,7 @@ import { getErrorMessage } from '../../../localization/getErrorMessage';
 const FORM_SCHEMA = z.looseObject({ activityId: z.string() });
 
 /** Its output has the parsed values of the chosen activity's group only. */
-const createEntrySchema = ({ catalog, savedEntry, locale, clock }) =>
+const createEntrySchema = ({ catalog, locale, clock, ...validationOptions }) =>
   FORM_SCHEMA.transform((formValues, context) => {
     const { fields } = getActivityWithGroup(
       catalog,
@@ -32,7 +32,9 @@ const createEntrySchema = ({ catalog, savedEntry, locale, clock }) =>
     Object.entries(parsed.errors).forEach(([fieldId, error]) =>
       addIssue({ path: ['values', fieldId], error }),
     );
-    listEntryErrors(properties, { fields, savedEntry, now }).forEach(addIssue);
+    listEntryErrors(properties, { fields, now, ...validationOptions }).forEach(
+      addIssue,
+    );
     return properties;
   });
 
@@ -53,25 +55,35 @@ const getFormValues = (entry, catalog, locale) => ({
 });
 
 /**
+ * Unchanged times are valid, such as those of a tracked event that has not ended.
  * With `isEditing`, only changed values are validated, and inputs that the user
  * has not changed follow `entry`, such as the end of a timer that just stopped.
  */
 export const useEntryForm = ({ entry, catalog, isEditing = false }) => {
   const { clock } = useServices();
   const locale = useDevice();
-  const savedEntry = isEditing ? entry : null;
   const formValues = useMemo(
     () => getFormValues(entry, catalog, locale),
     [entry, catalog, locale],
   );
 
+  // `values` resets and re-renders every input, also when it equals the defaults.
+  const [initialValues] = useState(formValues);
+  const followsEntry = isEditing && formValues !== initialValues;
+
   return useForm({
     mode: 'onChange',
-    defaultValues: formValues,
-    values: isEditing ? formValues : undefined,
+    defaultValues: initialValues,
+    values: followsEntry ? formValues : undefined,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
     resolver: zodResolver(
-      createEntrySchema({ catalog, savedEntry, locale, clock }),
+      createEntrySchema({
+        catalog,
+        locale,
+        clock,
+        savedEntry: entry,
+        validatesAllFields: !isEditing,
+      }),
     ),
   });
 };

@@ -38,10 +38,14 @@ const DeleteGroupDialog = ({ group, onDeleted, onCancel, children }) => {
 
   const formatCount = (key, count) =>
     t(key, { count, formattedCount: formatNumber(count) });
+  const messageKey =
+    counts.photoCount > 0
+      ? 'deleteGroup.message'
+      : 'deleteGroup.messageWithoutPhotos';
   const message =
     counts.entryCount === 0
       ? t('deleteGroup.emptyMessage')
-      : t('deleteGroup.message', {
+      : t(messageKey, {
           entries: formatCount('deleteGroup.entries', counts.entryCount),
           photos: formatCount('deleteGroup.photos', counts.photoCount),
         });

@@ -1,9 +1,9 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
@@ -26,6 +26,14 @@ const MonthCard = ({ month, entryRange, onChangeMonth, onOpenDay }) => {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const monthName = formatDate(month, 'monthYear');
 
+  const handleMove = monthCount => {
+    const nextMonth = addMonths(month, monthCount);
+    onChangeMonth(nextMonth);
+    AccessibilityInfo.announceForAccessibility(
+      formatDate(nextMonth, 'monthYear'),
+    );
+  };
+
   return (
     <Card style={[weekRowStyles.card, { paddingTop: 6, paddingBottom: 12 }]}>
       <View className="-mr-2.5 flex-row items-center">
@@ -34,7 +42,7 @@ const MonthCard = ({ month, entryRange, onChangeMonth, onOpenDay }) => {
           className="mr-auto min-h-[44px] shrink flex-row items-center gap-2 pr-2"
           onPress={() => setIsPickerOpen(true)}
         >
-          <AppText variant="title" aria-live="polite" className="shrink">
+          <AppText variant="title" className="shrink">
             {monthName}
           </AppText>
           <Icon icon={faChevronDown} size={12} />
@@ -44,14 +52,14 @@ const MonthCard = ({ month, entryRange, onChangeMonth, onOpenDay }) => {
           variant="plain"
           label={t('history.previousMonth')}
           disabled={month <= getEarliestBrowsableDate(todayDate)}
-          onPress={() => onChangeMonth(addMonths(month, -1))}
+          onPress={() => handleMove(-1)}
         />
         <IconButton
           icon={faChevronRight}
           variant="plain"
           label={t('history.nextMonth')}
           disabled={month >= getMonthStart(todayDate)}
-          onPress={() => onChangeMonth(addMonths(month, 1))}
+          onPress={() => handleMove(1)}
         />
       </View>
       <View style={weekRowStyles.row}>
@@ -68,4 +76,4 @@ const MonthCard = ({ month, entryRange, onChangeMonth, onOpenDay }) => {
   );
 };
 
-export default MonthCard;
+export default memo(MonthCard);

@@ -1,27 +1,36 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
+import { MIN_TOUCH_TARGET } from '../../../constants/layout';
 import { useFormatters } from '../../../context/DeviceContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { formatDayLabel } from '../formatDayLabel';
-import DayRing from './DayRing';
 
-const CELL_CLASSES = 'h-11 w-11 items-center justify-center';
-
-const DayNumber = ({ date, ...textProps }) => (
-  <AppText variant="caption" maxFontSizeMultiplier={1.3} {...textProps}>
-    {Number(date.split('-').at(-1))}
-  </AppText>
-);
+const styles = StyleSheet.create({
+  cell: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
 
 /** The Calendar's `dayComponent`. `MonthGrid` creates its `marking`. */
 const MonthDay = ({ marking, onPress }) => {
-  const { date, isToday, isBrowsable, summary, ringRanges } = marking;
+  const { date, isToday, isBrowsable, summary } = marking;
   const { formatDay } = useFormatters();
+  const { colors } = useTheme();
+
+  const renderDayNumber = textProps => (
+    <AppText variant="caption" maxFontSizeMultiplier={1.3} {...textProps}>
+      {Number(date.split('-').at(-1))}
+    </AppText>
+  );
 
   if (!isBrowsable) {
     return (
-      <View aria-hidden className={CELL_CLASSES}>
-        <DayNumber date={date} tone="muted" />
+      <View aria-hidden style={styles.cell}>
+        {renderDayNumber({ tone: 'muted' })}
       </View>
     );
   }
@@ -29,15 +38,15 @@ const MonthDay = ({ marking, onPress }) => {
   return (
     <Touchable
       label={formatDayLabel(formatDay(date, 'full'), summary)}
-      className={CELL_CLASSES}
+      style={styles.cell}
+      // The ring is behind the cell, so a press fades it by covering it.
+      pressedStyle={{ backgroundColor: colors.surface, opacity: 0.5 }}
       onPress={() => onPress({ dateString: date })}
     >
-      <DayRing ringRanges={ringRanges} isFilled={isToday} />
-      <DayNumber
-        date={date}
-        weight="semibold"
-        tone={isToday ? 'onPrimary' : 'foreground'}
-      />
+      {renderDayNumber({
+        weight: 'semibold',
+        tone: isToday ? 'onPrimary' : 'foreground',
+      })}
     </Touchable>
   );
 };

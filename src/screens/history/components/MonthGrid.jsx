@@ -3,17 +3,23 @@ import { Calendar } from 'react-native-calendars';
 import { useDevice } from '../../../context/DeviceContext';
 import { getEarliestBrowsableDate } from '../../../domain/calendarMonths';
 import { summarizeSlices } from '../../../domain/dayTotals';
-import { listRingRanges } from '../../../domain/historySummaries';
 import { useDaySlices } from '../../../hooks/useDaySlices';
+import { WEEK_MARGIN } from '../monthGridDimensions';
 import MonthDay from './MonthDay';
+import MonthRings from './MonthRings';
 import WeekdayHeader from './WeekdayHeader';
 
 // The header and the days are our components, so the library draws no colour.
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
-  weekVerticalMargin: 2,
+  weekVerticalMargin: WEEK_MARGIN,
 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
+
+const createMarking = ({ slices, ...day }) => ({
+  ...day,
+  summary: summarizeSlices(slices),
+});
 
 const MonthGrid = ({ entryRange, onOpenDay }) => {
   const { todayDate, firstDayOfWeek } = useDevice();
@@ -22,13 +28,12 @@ const MonthGrid = ({ entryRange, onOpenDay }) => {
 
   // The library derives a day's date, "today" and its limits from Date's local
   // getters, which are stale on Hermes after a zone change.
-  const createMarking = ({ date, slices }) => ({
+  const monthDays = days.map(({ date, slices }) => ({
     date,
+    slices,
     isToday: date === todayDate,
     isBrowsable: earliestDate <= date && date <= todayDate,
-    summary: summarizeSlices(slices),
-    ringRanges: listRingRanges(slices, entryRange.catalog),
-  });
+  }));
 
   const handleDayPress = useCallback(
     ({ dateString }) => onOpenDay(dateString),
@@ -36,21 +41,28 @@ const MonthGrid = ({ entryRange, onOpenDay }) => {
   );
 
   return (
-    <Calendar
-      key={entryRange.fromDate}
-      disableMonthChange
-      hideExtraDays
-      current={entryRange.fromDate}
-      firstDay={firstDayOfWeek}
-      markedDates={Object.fromEntries(
-        days.map(day => [day.date, createMarking(day)]),
-      )}
-      customHeader={WeekdayHeader}
-      dayComponent={MonthDay}
-      theme={CALENDAR_THEME}
-      style={CALENDAR_STYLE}
-      onDayPress={handleDayPress}
-    />
+    <>
+      <MonthRings
+        days={monthDays}
+        catalog={entryRange.catalog}
+        firstDayOfWeek={firstDayOfWeek}
+      />
+      <Calendar
+        key={entryRange.fromDate}
+        disableMonthChange
+        hideExtraDays
+        current={entryRange.fromDate}
+        firstDay={firstDayOfWeek}
+        markedDates={Object.fromEntries(
+          monthDays.map(day => [day.date, createMarking(day)]),
+        )}
+        customHeader={WeekdayHeader}
+        dayComponent={MonthDay}
+        theme={CALENDAR_THEME}
+        style={CALENDAR_STYLE}
+        onDayPress={handleDayPress}
+      />
+    </>
   );
 };
 

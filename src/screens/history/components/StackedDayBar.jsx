@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { useDevice, useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { HOUR_MS } from '../../../domain/durations';
+import i18n from '../../../localization/i18n';
 import { formatDayLabel } from '../formatDayLabel';
 
 const MAX_BAR_HEIGHT = 110;
@@ -14,11 +14,12 @@ const SEGMENT_GAP = 2;
 const MIN_SEGMENT_HEIGHT = 2;
 
 const StackedDayBar = ({ bar, scaleMs, onPress }) => {
-  const { t } = useTranslation();
   const { getAccent } = useTheme();
   const { formatDate, formatNumber } = useFormatters();
   const isToday = bar.date === useDevice().todayDate;
-  const dayName = isToday ? t('time.today') : formatDate(bar.date, 'weekday');
+  const dayName = isToday
+    ? i18n.t('time.today')
+    : formatDate(bar.date, 'weekday');
   const height = Math.max(
     (bar.totalMs / scaleMs) * MAX_BAR_HEIGHT,
     bar.segments.length * (MIN_SEGMENT_HEIGHT + SEGMENT_GAP),

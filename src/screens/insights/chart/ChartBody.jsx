@@ -1,70 +1,57 @@
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import { AXIS_LINE_HEIGHT } from '../../../constants/layout';
 import ChartCursor from './ChartCursor';
 import { useChartCursor } from './ChartCursorContext';
-import { getChartGeometry, PLOT_HEIGHT } from './chartGeometry';
+import {
+  getChartGeometry,
+  PLOT_HEIGHT,
+  VALUE_AXIS_WIDTH,
+} from './chartGeometry';
 import ChartMarks from './ChartMarks';
 import TimeAxisLabels from './TimeAxisLabels';
-import { useCursorGesture } from './useCursorGesture';
 
-/** The plot, its axes and its cursor. A drag does not re-render it. */
+const styles = StyleSheet.create({
+  plot: { flex: 1, paddingTop: PLOT_HEIGHT, pointerEvents: 'none' },
+  valueAxis: {
+    width: VALUE_AXIS_WIDTH,
+    height: PLOT_HEIGHT + AXIS_LINE_HEIGHT,
+    marginTop: -AXIS_LINE_HEIGHT / 2,
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+});
+
+/** The plot, its axes and its cursor, for a row. A drag does not re-render it. */
 const ChartBody = ({ model }) => {
-  const { timeAxis, plotWidth, setPlotWidth } = useChartCursor();
-  const gesture = useCursorGesture(model.id);
+  const { timeAxis, plotWidth, reportPlotWidth } = useChartCursor();
   const geometry = useMemo(
-    () => (plotWidth > 0 ? getChartGeometry(model, plotWidth) : null),
+    () => getChartGeometry(model, plotWidth),
     [model, plotWidth],
   );
-  const [minimumLabel, maximumLabel] = model.tickLabels;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View aria-hidden collapsable={false} className="flex-row pt-3">
-        <View
-          testID="chart-plot"
-          className="flex-1"
-          style={{ pointerEvents: 'none' }}
-          onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
-        >
-          <View style={{ height: PLOT_HEIGHT }}>
-            {geometry && (
-              <>
-                <ChartMarks
-                  model={model}
-                  geometry={geometry}
-                  plotWidth={plotWidth}
-                />
-                <ChartCursor model={model} geometry={geometry} />
-              </>
-            )}
-          </View>
-          <TimeAxisLabels ticks={timeAxis.ticks} />
-        </View>
-        <View
-          className="w-9 items-end justify-between"
-          style={{ height: PLOT_HEIGHT }}
-        >
-          <AppText
-            variant="axis"
-            tone="muted"
-            numberOfLines={1}
-            className="-mt-[7px]"
-          >
-            {maximumLabel}
-          </AppText>
-          <AppText
-            variant="axis"
-            tone="muted"
-            numberOfLines={1}
-            className="-mb-[7px]"
-          >
-            {minimumLabel}
-          </AppText>
-        </View>
+    <>
+      <View
+        aria-hidden
+        testID="chart-plot"
+        style={styles.plot}
+        onLayout={event => reportPlotWidth(event.nativeEvent.layout.width)}
+      >
+        <ChartMarks model={model} geometry={geometry} plotWidth={plotWidth} />
+        <ChartCursor model={model} geometry={geometry} />
+        <TimeAxisLabels ticks={timeAxis.ticks} />
       </View>
-    </GestureDetector>
+      <View aria-hidden style={styles.valueAxis}>
+        {model.tickLabels.map((label, index) => (
+          <AppText key={index} variant="axis" tone="muted" numberOfLines={1}>
+            {label}
+          </AppText>
+        ))}
+      </View>
+    </>
   );
 };
 

@@ -1,11 +1,19 @@
-import { createContext, useContext, useMemo, useState } from 'react';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useDevice, useFormatters } from '../../../context/DeviceContext';
-import { createTimeAxis } from './createTimeAxis';
 import { useCurrentHour } from '../hooks/useCurrentHour';
+import { createTimeAxis } from './createTimeAxis';
+import { usePlotWidth } from './usePlotWidth';
 
 const ChartCursorContext = createContext(null);
-const SelectedBucketContext = createContext(null);
+const CursorIndexContext = createContext(null);
+const ReleasedIndexContext = createContext(null);
 
 // A position is a fraction of the time axis, so it stays valid in another range.
 export const END_POSITION = 1;
@@ -19,9 +27,10 @@ export const getCursorIndex = (position, bucketCount, lastIndex) => {
 /**
  * Links the charts in `children` to one cursor on the ChartRange `range`.
  *
- * The position is held twice. `sharedPosition` moves the drawn cursors on the UI
- * thread. React state follows it for the texts that show the selected values, in
- * a separate context, so that a drag re-renders only those texts.
+ * `sharedPosition` moves the drawn cursors on the UI thread. `position` follows it
+ * for the texts that show the selected values, and `releasedPosition` follows it
+ * after a drag for screen readers. Each has its own context, so that a drag
+ * re-renders only those texts.
  */
 export const ChartCursorProvider = ({
   range: { fromDate, toDate },
@@ -32,8 +41,8 @@ export const ChartCursorProvider = ({
   const currentHour = useCurrentHour();
   const sharedPosition = useSharedValue(END_POSITION);
   const [position, setPosition] = useState(END_POSITION);
-  // All plots are equally wide, so a chart that mounts later is drawn at once.
-  const [plotWidth, setPlotWidth] = useState(0);
+  const [releasedPosition, setReleasedPosition] = useState(END_POSITION);
+  const { plotWidth, reportPlotWidth } = usePlotWidth();
 
   const timeAxis = useMemo(
     () => createTimeAxis({ fromDate, toDate }, formatters),
@@ -42,33 +51,41 @@ export const ChartCursorProvider = ({
   const { bucketCount } = timeAxis;
   const lastIndex = fromDate === todayDate ? currentHour : bucketCount - 1;
 
-  const cursor = useMemo(
-    () => ({
+  const cursor = useMemo(() => {
+    const reportRelease = nextPosition => {
+      setPosition(nextPosition);
+      setReleasedPosition(nextPosition);
+    };
+
+    return {
       timeAxis,
       lastIndex,
       plotWidth,
-      setPlotWidth,
+      reportPlotWidth,
       sharedPosition,
-      setPosition,
+      // As a transition, the texts skip positions instead of lagging a drag.
+      reportDrag: nextPosition =>
+        startTransition(() => setPosition(nextPosition)),
+      reportRelease,
       moveCursor: nextPosition => {
         sharedPosition.set(nextPosition);
-        setPosition(nextPosition);
+        reportRelease(nextPosition);
       },
-    }),
-    [timeAxis, lastIndex, plotWidth, sharedPosition],
-  );
+    };
+  }, [timeAxis, lastIndex, plotWidth, reportPlotWidth, sharedPosition]);
 
   const index = getCursorIndex(position, bucketCount, lastIndex);
-  const selectedBucket = useMemo(
-    () => ({ index, label: timeAxis.formatBucket(index) }),
-    [index, timeAxis],
+  const releasedIndex = getCursorIndex(
+    releasedPosition,
+    bucketCount,
+    lastIndex,
   );
 
   return (
     <ChartCursorContext value={cursor}>
-      <SelectedBucketContext value={selectedBucket}>
-        {children}
-      </SelectedBucketContext>
+      <ReleasedIndexContext value={releasedIndex}>
+        <CursorIndexContext value={index}>{children}</CursorIndexContext>
+      </ReleasedIndexContext>
     </ChartCursorContext>
   );
 };
@@ -76,7 +93,8 @@ export const ChartCursorProvider = ({
 /** The result does not change during a drag. */
 export const useChartCursor = () => useContext(ChartCursorContext);
 
-/** Returns `{ index, label }`, and re-renders the caller on each cursor step. */
-export const useSelectedBucket = () => useContext(SelectedBucketContext);
+/** Re-renders the caller on each cursor step. */
+export const useCursorIndex = () => useContext(CursorIndexContext);
 
-export const useCursorIndex = () => useSelectedBucket().index;
+/** Returns the cursor's index as of the end of the latest drag. */
+export const useReleasedCursorIndex = () => useContext(ReleasedIndexContext);

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useChartCursor, useSelectedBucket } from './ChartCursorContext';
+import i18n from '../../../localization/i18n';
+import { useChartCursor, useReleasedCursorIndex } from './ChartCursorContext';
 
 const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
 const ACTIONS = Object.keys(STEPS_BY_ACTION).map(name => ({ name }));
 
 /** Presents the chart in `children` to screen readers, which step the cursor. */
 const CursorSlider = ({ model, children }) => {
-  const { t } = useTranslation();
   const { timeAxis, lastIndex, moveCursor } = useChartCursor();
-  const { index, label } = useSelectedBucket();
+  const index = useReleasedCursorIndex();
   const value = model.series[index];
 
   const handleAction = ({ nativeEvent }) => {
@@ -27,10 +26,12 @@ const CursorSlider = ({ model, children }) => {
       aria-valuemin={0}
       aria-valuemax={lastIndex}
       aria-valuenow={index}
-      aria-valuetext={t('insights.cursorValue', {
-        time: label,
-        value: value === null ? t('insights.noData') : model.formatValue(value),
+      aria-valuetext={i18n.t('insights.cursorValue', {
+        time: timeAxis.formatBucket(index),
+        value:
+          value === null ? i18n.t('insights.noData') : model.formatValue(value),
       })}
+      className="flex-row"
       onAccessibilityAction={handleAction}
     >
       {children}

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import { useSelectedBucket } from './ChartCursorContext';
+import { useChartCursor, useCursorIndex } from './ChartCursorContext';
 
 /** Names the day or the hour that every chart's value belongs to. */
 const CursorTimeLabel = () => {
-  const { label } = useSelectedBucket();
+  const { timeAxis } = useChartCursor();
+  const index = useCursorIndex();
 
   return (
     <View className="shrink rounded-full bg-foreground px-3.5 py-1">
@@ -16,7 +17,7 @@ const CursorTimeLabel = () => {
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
       >
-        {label}
+        {timeAxis.formatBucket(index)}
       </AppText>
     </View>
   );

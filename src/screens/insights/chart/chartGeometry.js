@@ -4,6 +4,7 @@ import { area, curveMonotoneX } from 'd3-shape';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/durations';
 
 export const PLOT_HEIGHT = 64;
+export const VALUE_AXIS_WIDTH = 36;
 
 const TICK_COUNT = 4;
 const CONSTANT_DOMAIN_RATIO = 0.9;

@@ -1,6 +1,7 @@
 import { faChartLine } from '@fortawesome/free-solid-svg-icons/faChartLine';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
@@ -26,6 +27,9 @@ const ChartList = ({ catalog, range, seriesById }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const metrics = useVisibleMetrics(catalog);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
   const hasCharts = metrics.length > 0;
   const hasNoRecords =
     catalog.groups.length === 0 &&
@@ -63,6 +67,7 @@ const ChartList = ({ catalog, range, seriesById }) => {
 
   return (
     <CardList
+      ref={listRef}
       hasTabBar
       data={hasNoRecords ? [] : metrics}
       getItemType={getItemType}
@@ -86,4 +91,4 @@ const ChartList = ({ catalog, range, seriesById }) => {
   );
 };
 
-export default ChartList;
+export default memo(ChartList);

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import i18n from '../../../localization/i18n';
 import SeriesCard from './SeriesCard';
 
 /** A log, focus, calendar or custom chart. */
 const DatabaseChart = ({ metric, series }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   if (metric.source === 'calendar') {
@@ -13,11 +12,11 @@ const DatabaseChart = ({ metric, series }) => {
       <SeriesCard
         metric={metric}
         series={series}
-        sourceName={t('insights.sources.calendar')}
+        sourceName={i18n.t('insights.sources.calendar')}
         emptyState={{
-          message: t('insights.emptyCalendar'),
+          message: i18n.t('insights.emptyCalendar'),
           action: {
-            title: t('insights.chooseCalendars'),
+            title: i18n.t('insights.chooseCalendars'),
             onPress: () => navigation.navigate('CalendarSettings'),
           },
         }}
@@ -26,7 +25,9 @@ const DatabaseChart = ({ metric, series }) => {
   }
   if (metric.source === 'custom') {
     const sourceName =
-      metric.kind === 'group' ? t('insights.wholeGroup') : metric.group.name;
+      metric.kind === 'group'
+        ? i18n.t('insights.wholeGroup')
+        : metric.group.name;
     return (
       <SeriesCard metric={metric} series={series} sourceName={sourceName} />
     );

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SLEEP_METRIC_IDS } from '../../../domain/metrics/sleepSeries';
 import { usePermission } from '../../../hooks/usePermission';
+import i18n from '../../../localization/i18n';
 import { useGetHealthSeriesQuery } from '../../../store/insightsApi';
 import ChartMessageCard from '../chart/ChartMessageCard';
 import { useChartQuery } from '../hooks/useChartQuery';
@@ -13,7 +13,6 @@ import SeriesCard from './SeriesCard';
 const READABLE_STATUSES = ['granted', 'unknown'];
 
 const HealthChart = ({ metric, range }) => {
-  const { t } = useTranslation();
   const permission = usePermission('healthSource');
   const isReadable = READABLE_STATUSES.includes(permission.status);
   const dataType = SLEEP_METRIC_IDS.includes(metric.id) ? 'sleep' : metric.id;
@@ -23,13 +22,13 @@ const HealthChart = ({ metric, range }) => {
   );
   const status = query.rangeData === 'denied' ? 'denied' : permission.status;
   const failedQuery = [permission.query, query].find(({ isError }) => isError);
-  const cardProps = { metric, sourceName: t('insights.sources.health') };
+  const cardProps = { metric, sourceName: i18n.t('insights.sources.health') };
 
   const getAccessMessage = () => ({
-    title: t(`insights.health.${status}.title`),
-    message: t(`insights.health.${status}.message`),
+    title: i18n.t(`insights.health.${status}.title`),
+    message: i18n.t(`insights.health.${status}.message`),
     action: status !== 'unavailable' && {
-      title: t(
+      title: i18n.t(
         status === 'undetermined'
           ? 'insights.health.allow'
           : 'common.openSettings',

@@ -1,6 +1,7 @@
 import { faCodeCompare } from '@fortawesome/free-solid-svg-icons/faCodeCompare';
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/IconButton';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -35,4 +36,4 @@ const InsightsHeader = ({ range }) => {
   );
 };
 
-export default InsightsHeader;
+export default memo(InsightsHeader);

@@ -1,6 +1,6 @@
 import QueryContent from '../../../components/QueryContent';
 import Screen from '../../../components/Screen';
-import { MINUTE_MS } from '../../../domain/durations';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/durations';
 import { useGetDatabaseSeriesQuery } from '../../../store/insightsApi';
 import { ChartCursorProvider } from '../chart/ChartCursorContext';
 import { useChartQuery } from '../hooks/useChartQuery';
@@ -14,7 +14,7 @@ const SKELETON_HEIGHTS = [166, 166, 166];
 // Open timers count up to now, as they do in History.
 const LATEST_RANGE_OPTIONS = {
   pollingInterval: MINUTE_MS,
-  refetchOnMountOrArgChange: true,
+  refetchOnMountOrArgChange: MINUTE_MS / SECOND_MS,
 };
 
 /** The Insights screen of a Pro user. */

@@ -1,5 +1,6 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import IconButton from '../../../components/IconButton';
@@ -74,4 +75,4 @@ const RangeControls = ({
   );
 };
 
-export default RangeControls;
+export default memo(RangeControls);

@@ -9,6 +9,13 @@ import { useWeatherSeries } from '../hooks/useWeatherSeries';
 import ChartErrorCard from './ChartErrorCard';
 import SeriesCard from './SeriesCard';
 
+// A constant element does not re-render the memoised ChartCard.
+const CREDIT = (
+  <View className="-mb-3">
+    <WeatherCredit />
+  </View>
+);
+
 const ConfiguredWeatherChart = ({ metric, range, weatherConfig }) => {
   const { t } = useTranslation();
   const { query, series, isOffline } = useWeatherSeries(
@@ -51,9 +58,7 @@ const ConfiguredWeatherChart = ({ metric, range, weatherConfig }) => {
         }
       }
     >
-      <View className="-mb-3">
-        <WeatherCredit />
-      </View>
+      {CREDIT}
     </SeriesCard>
   );
 };

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 /**
  * Runs an RTK Query hook while the screen is focused. `rangeData` is the latest
  * result for `argument`: unlike `data`, it never belongs to the previous range,
- * and unlike `currentData`, it outlasts a visit to another screen.
+ * and unlike `currentData`, it is retained while the query is skipped.
  */
 export const useChartQuery = (useQuery, argument, options) => {
   const query = useQuery(argument, { ...options, skip: !useIsFocused() });

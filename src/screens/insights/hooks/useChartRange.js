@@ -15,23 +15,22 @@ export const useChartRange = () => {
   });
   const isLatest = pastToDate === null || pastToDate >= todayDate;
   const toDate = isLatest ? todayDate : pastToDate;
-  const range = useMemo(
-    () => getChartRange(rangeName, toDate),
-    [rangeName, toDate],
-  );
 
-  const selectRange = (nextRangeName, nextToDate) =>
-    setSelection({
-      rangeName: nextRangeName,
-      pastToDate: nextToDate < todayDate ? nextToDate : null,
-    });
+  return useMemo(() => {
+    const selectRange = (nextRangeName, nextToDate) =>
+      setSelection({
+        rangeName: nextRangeName,
+        pastToDate: nextToDate < todayDate ? nextToDate : null,
+      });
 
-  /** `direction` is -1 for the previous range and 1 for the next. */
-  const shiftRange = direction =>
-    selectRange(
-      rangeName,
-      addDays(toDate, direction * RANGE_DAY_COUNTS[rangeName]),
-    );
+    /** `direction` is -1 for the previous range and 1 for the next. */
+    const shiftRange = direction =>
+      selectRange(
+        rangeName,
+        addDays(toDate, direction * RANGE_DAY_COUNTS[rangeName]),
+      );
 
-  return { rangeName, range, isLatest, selectRange, shiftRange };
+    const range = getChartRange(rangeName, toDate);
+    return { rangeName, range, isLatest, selectRange, shiftRange };
+  }, [rangeName, toDate, isLatest, todayDate]);
 };

@@ -4,9 +4,11 @@ import AppText from '../../../components/AppText';
 const HighlightedText = ({ excerpt, variant, ...textProps }) => (
   <AppText variant={variant} {...textProps}>
     {excerpt.before}
-    <AppText variant={variant} weight="bold" className="bg-primary/20">
-      {excerpt.match}
-    </AppText>
+    {excerpt.match !== '' && (
+      <AppText variant={variant} weight="bold" className="bg-primary/20">
+        {excerpt.match}
+      </AppText>
+    )}
     {excerpt.after}
   </AppText>
 );

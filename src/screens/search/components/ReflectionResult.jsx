@@ -1,16 +1,15 @@
 import { faFeather } from '@fortawesome/free-solid-svg-icons/faFeather';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import { useFormatters } from '../../../context/DeviceContext';
+import i18n from '../../../localization/i18n';
 import ResultCard from './ResultCard';
 
 const ReflectionResult = ({ record: { id, date, text }, term }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const dayName = useFormatters().formatRelativeDay(date, 'short');
-  const title = t('reflection.title');
+  const title = i18n.t('reflection.title');
 
   return (
     <ResultCard

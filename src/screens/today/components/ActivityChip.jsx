@@ -2,13 +2,13 @@ import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import i18n from '../../../localization/i18n';
 
 /** `openEntryId` is undefined unless the activity has a running or paused timer. */
 const ActivityChip = ({
@@ -18,7 +18,6 @@ const ActivityChip = ({
   openEntryId,
   actions,
 }) => {
-  const { t } = useTranslation();
   const accent = useTheme().getAccent(groupColor);
   const { id, name, mode } = activity;
   const hasOpenTimer = openEntryId !== undefined;
@@ -36,12 +35,12 @@ const ActivityChip = ({
       style={{ backgroundColor: hasOpenTimer ? accent.color : accent.tint }}
     >
       <Touchable
-        label={t('today.activity.log', { name })}
+        label={i18n.t('today.activity.log', { name })}
         accessibilityValue={{
-          text: t('today.activity.count', { count: momentCount }),
+          text: i18n.t('today.activity.count', { count: momentCount }),
         }}
         accessibilityActions={[
-          { name: 'longpress', label: t('today.activity.startAction') },
+          { name: 'longpress', label: i18n.t('today.activity.startAction') },
         ]}
         className={`min-h-[44px] min-w-[44px] shrink flex-row items-center gap-1.5 py-2 pl-3.5 ${hasTimerButton ? 'pr-1' : 'pr-3.5'}`}
         onPress={handleLog}
@@ -69,7 +68,7 @@ const ActivityChip = ({
       </Touchable>
       {hasTimerButton && (
         <Touchable
-          label={t(
+          label={i18n.t(
             hasOpenTimer ? 'today.activity.stop' : 'today.activity.start',
             { name },
           )}

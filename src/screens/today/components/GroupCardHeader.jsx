@@ -1,12 +1,12 @@
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import GroupHeading from '../../../components/GroupHeading';
 import IconButton from '../../../components/IconButton';
 import { useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDuration } from '../../../localization/formatDuration';
+import i18n from '../../../localization/i18n';
+import { formatDayTotal } from '../formatDayTotal';
 import GroupMenuSheet from './GroupMenuSheet';
 
 const GroupCardHeader = ({
@@ -16,21 +16,20 @@ const GroupCardHeader = ({
   momentCount,
   lastMoment,
 }) => {
-  const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { colors } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const getCaption = () => {
     if (!hasEntries) {
-      return t('today.group.nothing');
+      return i18n.t('today.group.nothing');
     }
     if (totalMs === 0 && momentCount > 0) {
       const time = formatTime(lastMoment.startAt, lastMoment.timeZone);
-      return t('today.group.moments', { count: momentCount, time });
+      return i18n.t('today.group.moments', { count: momentCount, time });
     }
-    const duration = formatDuration(totalMs);
-    return t('today.group.duration', { count: momentCount, duration });
+    const duration = formatDayTotal(totalMs);
+    return i18n.t('today.group.duration', { count: momentCount, duration });
   };
 
   const caption = (
@@ -46,7 +45,7 @@ const GroupCardHeader = ({
         iconColor={colors.foregroundMuted}
         variant="plain"
         className="-mx-2"
-        label={t('today.group.menu', { name: group.name })}
+        label={i18n.t('today.group.menu', { name: group.name })}
         onPress={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && (

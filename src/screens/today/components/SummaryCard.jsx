@@ -9,7 +9,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { summarizeSlices } from '../../../domain/dayTotals';
-import { formatDuration } from '../../../localization/formatDuration';
+import { formatDayTotal } from '../formatDayTotal';
 import SummaryTimeline from './SummaryTimeline';
 
 const SummaryCard = ({ date, slices, catalog, now }) => {
@@ -17,7 +17,7 @@ const SummaryCard = ({ date, slices, catalog, now }) => {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { totalMs, momentCount } = summarizeSlices(slices);
-  const total = formatDuration(totalMs);
+  const total = formatDayTotal(totalMs);
   const caption = t('today.summary.caption', { count: momentCount });
 
   return (

@@ -7,10 +7,13 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { GROUP_ICONS } from '../../../constants/groupIcons';
-import { useFormatters } from '../../../context/DeviceContext';
+import { useDevice, useFormatters } from '../../../context/DeviceContext';
+import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { getActivityWithGroup } from '../../../domain/catalog';
+import { getLocalDate } from '../../../domain/localTime';
 import { getAutoStopDeadline } from '../../../domain/timers';
+import i18n from '../../../localization/i18n';
 import ElapsedTime from '../../entry/components/ElapsedTime';
 import TimerControls from './TimerControls';
 
@@ -24,16 +27,26 @@ const getStatus = entry => {
     : { key: 'today.timer.stopsAt', at: deadline };
 };
 
+/** The text includes the date of a time that is not today. */
+const useStatusText = entry => {
+  const { clock } = useServices();
+  const { timeZone, todayDate } = useDevice();
+  const { formatDay, formatTime } = useFormatters();
+  const { key, at } = getStatus(entry);
+  const date = getLocalDate(clock, timeZone, at);
+  const dayPrefix = date === todayDate ? '' : `${formatDay(date, 'short')}, `;
+
+  return i18n.t(key, { time: dayPrefix + formatTime(at) });
+};
+
 const TimerCard = ({ entry, catalog, actions }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTime } = useFormatters();
   const { colors, getAccent } = useTheme();
   const { activity, group } = getActivityWithGroup(catalog, entry.activityId);
   const accent = getAccent(group.color);
   const isPaused = entry.state === 'paused';
-  const status = getStatus(entry);
-  const statusText = t(status.key, { time: formatTime(status.at) });
+  const statusText = useStatusText(entry);
 
   return (
     <View

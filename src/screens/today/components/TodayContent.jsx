@@ -1,7 +1,11 @@
 import { memo } from 'react';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { isActive } from '../../../domain/catalog';
-import { groupSlicesByGroup } from '../../../domain/dayTotals';
+import {
+  getTotalMs,
+  groupSlicesByGroup,
+  isMomentSlice,
+} from '../../../domain/dayTotals';
 import { useDaySlices } from '../../../hooks/useDaySlices';
 import BackupReminder from '../../backup/components/BackupReminder';
 import CalendarSection from '../../calendar/components/CalendarSection';
@@ -13,7 +17,6 @@ import SummaryCard from './SummaryCard';
 import TimerCard from './TimerCard';
 
 const MemoizedBackupReminder = memo(BackupReminder);
-const MemoizedCalendarSection = memo(CalendarSection);
 
 const TodayContent = ({ today, actions }) => {
   const { catalog, openEntries } = today;
@@ -21,6 +24,24 @@ const TodayContent = ({ today, actions }) => {
   const [{ date, slices }] = days;
   const groups = catalog.groups.filter(isActive);
   const slicesByGroup = groupSlicesByGroup(slices, catalog);
+  const openEntryIdsByActivityId = Object.fromEntries(
+    openEntries.map(({ id, activityId }) => [activityId, id]),
+  );
+
+  const renderGroupCard = group => {
+    const groupSlices = slicesByGroup.get(group.id) ?? [];
+    return (
+      <GroupCard
+        key={group.id}
+        group={group}
+        hasEntries={groupSlices.length > 0}
+        totalMs={getTotalMs(groupSlices)}
+        moments={groupSlices.filter(isMomentSlice).map(slice => slice.record)}
+        openEntryIdsByActivityId={openEntryIdsByActivityId}
+        actions={actions}
+      />
+    );
+  };
 
   return (
     <>
@@ -35,19 +56,13 @@ const TodayContent = ({ today, actions }) => {
         ))}
         <IncompleteEntriesCard slices={slices} catalog={catalog} />
         <MemoizedBackupReminder />
-        {groups.map(group => (
-          <CardTransition key={group.id}>
-            <GroupCard
-              group={group}
-              slices={slicesByGroup.get(group.id) ?? []}
-              openEntries={openEntries}
-              actions={actions}
-            />
-          </CardTransition>
-        ))}
+        {groups.map(renderGroupCard)}
       </LayoutAnimationConfig>
       {groups.length > 0 ? (
-        <MemoizedCalendarSection onEntryLogged={actions.showEntry} />
+        <CalendarSection
+          groups={catalog.groups}
+          onEntryLogged={actions.showEntry}
+        />
       ) : (
         <FirstGroupPrompt />
       )}

@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useRef } from 'react';
+import { useSearchScrollProps } from '../hooks/useSearchScrollProps';
+import EntryResult from './EntryResult';
+import ReflectionResult from './ReflectionResult';
+
+const RESULT_COMPONENTS = { entry: EntryResult, reflection: ReflectionResult };
+// Each typed character renders every mounted result again.
+const DRAW_DISTANCE = 120;
+// By default the list would scroll to a result that the previous term also had.
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+const getResultKey = result => result.record.id;
+const getResultType = result => result.type;
+
+/** Stays mounted when the term changes, so that it recycles its rows. */
+const ResultList = ({ pages, onEndReached }) => {
+  const [{ term, catalog, readAt }] = pages;
+  const scrollProps = useSearchScrollProps();
+  const listRef = useRef(null);
+
+  useLayoutEffect(() => {
+    listRef.current.scrollToTop({ animated: false });
+  }, [term]);
+
+  const renderResult = ({ item: { type, record } }) => {
+    const Result = RESULT_COMPONENTS[type];
+    return (
+      <Result record={record} term={term} catalog={catalog} now={readAt} />
+    );
+  };
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={pages.flatMap(page => page.results)}
+      keyExtractor={getResultKey}
+      getItemType={getResultType}
+      renderItem={renderResult}
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      onEndReached={onEndReached}
+      {...scrollProps}
+    />
+  );
+};
+
+export default memo(ResultList);
