@@ -15,8 +15,9 @@ export const createBrowserCrypto = () => ({
     scryptAsync(password, salt, { ...cost, dkLen: KEY_SIZE }),
   deriveHkdfKey: (key, salt, info) => hkdf(sha256, key, salt, info, KEY_SIZE),
   computeHmac: (key, message) => hmac(sha256, key, message),
-  encryptBytes: (key, nonce, plaintext) =>
+  encryptBytes: (key, nonce, plaintext) => [
     chacha20poly1305(key, nonce).encrypt(plaintext),
+  ],
   decryptBytes: (key, nonce, ciphertext) => {
     try {
       return chacha20poly1305(key, nonce).decrypt(ciphertext);

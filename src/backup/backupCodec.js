@@ -1,16 +1,16 @@
-import { createAgeWriter } from './age/createAgeWriter';
 import { openAgeReader, readAgeHeader } from './age/openAgeReader';
-import { assertBackupSize } from './backupAssertions';
+import { writeAgeFile } from './age/writeAgeFile';
 import { openFileSource } from './byteSource';
 import { createZipWriter } from './zip/createZipWriter';
 import { openZipReader } from './zip/openZipReader';
 
 /**
- * A zip archive inside an age file. Only one member is in memory at a time, and
- * no plaintext reaches the disk.
+ * A zip archive inside an age file. Members are streamed one at a time, and no
+ * plaintext reaches the disk.
  *
  * @typedef {object} BackupCodec
- * @property {(path: string, passphrase: string) => Promise<ArchiveWriter>} createArchive
+ * @property {(path: string, passphrase: string, addMembers: (archive: ArchiveWriter) => Promise) => Promise} writeArchive
+ *   Resolves to the result of `addMembers`.
  * @property {(path: string) => Promise<void>} checkHeader Rejects a file of another
  *   kind, without a passphrase.
  * @property {(path: string, passphrase: string) => Promise<ArchiveReader>} openArchive
@@ -18,7 +18,6 @@ import { openZipReader } from './zip/openZipReader';
  *
  * @typedef {object} ArchiveWriter
  * @property {(name: string, bytes: Uint8Array, crc32?: number) => Promise<void>} addMember
- * @property {() => Promise<void>} finishArchive
  *
  * @typedef {object} ArchiveReader
  * @property {number} byteCount
@@ -28,23 +27,17 @@ import { openZipReader } from './zip/openZipReader';
 
 /** @returns {BackupCodec} */
 export const createBackupCodec = ({ crypto, fileSystem }) => ({
-  createArchive: async (path, passphrase) => {
-    let fileSize = 0;
-    const ageWriter = await createAgeWriter(crypto, passphrase, block => {
-      fileSize += block.length;
-      assertBackupSize(fileSize, 'EXPORT_TOO_LARGE');
-      return fileSystem.appendFile(path, block);
-    });
-    const zipWriter = createZipWriter(ageWriter.writeBytes);
-
-    return {
-      addMember: zipWriter.addMember,
-      finishArchive: async () => {
-        await zipWriter.finishArchive();
-        await ageWriter.finishStream();
+  writeArchive: (path, passphrase, addMembers) =>
+    writeAgeFile(
+      { crypto, fileSystem },
+      { path, passphrase },
+      async writeBytes => {
+        const { addMember, finishArchive } = createZipWriter(writeBytes);
+        const result = await addMembers({ addMember });
+        await finishArchive();
+        return result;
       },
-    };
-  },
+    ),
 
   checkHeader: async path => {
     await readAgeHeader(crypto, await openFileSource(fileSystem, path));

@@ -1,7 +1,5 @@
-import { removeJpegMetadata } from '../photos/removeJpegMetadata';
-import { computeCrc32 } from '../utils/computeCrc32';
-import { assertIntact, createDamageError } from './backupAssertions';
-import { getPageName, getPhotoName } from './format/archiveLayout';
+import { createDamageError } from './backupAssertions';
+import { getPageName } from './format/archiveLayout';
 
 export const readJsonMember = async (crypto, archive, name) => {
   const { bytes } = await archive.readMember(name);
@@ -25,15 +23,4 @@ export const forEachRecordPage = async (
     }
     await visitPage(await readJsonMember(crypto, archive, name), name);
   }
-};
-
-/** Metadata is removed again, because an archive can be edited outside the app. */
-export const readPhotoMember = async (archive, photoId) => {
-  const { bytes, crc32 } = await archive.readMember(getPhotoName(photoId));
-  const jpeg = removeJpegMetadata(bytes);
-  assertIntact(jpeg !== null, `Photo ${photoId} is not a complete JPEG`);
-  return {
-    jpeg,
-    crc32: jpeg.length === bytes.length ? crc32 : computeCrc32(jpeg),
-  };
 };

@@ -5,14 +5,14 @@ import { updateDatasetId } from '../database/installationRepository';
 import { upsertPhotos } from '../database/photoRepository';
 import { upsertRecords } from '../database/records';
 import { upsertReflections } from '../database/reflectionRepository';
-import { writePhotoFile } from '../photos/photoFiles';
 import {
   assertFreeSpace,
   assertIntact,
   createDamageError,
 } from './backupAssertions';
 import { COLLECTION_TABLES } from './collectionTables';
-import { forEachRecordPage, readPhotoMember } from './readMembers';
+import { restorePhotoFiles } from './photoMembers';
+import { forEachRecordPage } from './readMembers';
 import { trackReads } from './trackProgress';
 
 const FALLBACK_ICON = 'star';
@@ -56,17 +56,6 @@ const insertCollections = async (
   }
 };
 
-/** Resolves to the rows of `photos`, whose files have new names. */
-const writePhotoFiles = async (services, archive, photos) => {
-  const rows = [];
-  for (const photo of photos) {
-    const { jpeg, crc32 } = await readPhotoMember(archive, photo.id);
-    const fileName = await writePhotoFile(services, jpeg);
-    rows.push({ ...photo, fileName, byteCount: jpeg.length, crc32 });
-  }
-  return rows;
-};
-
 /**
  * Replaces every record with those of a VerifiedBackup. No existing file changes
  * and one transaction replaces the rows, so an interruption at any point leaves
@@ -79,7 +68,7 @@ export const restoreRecords = async (services, backup, reportProgress) => {
     reportProgress,
     stage: 'restoring',
   });
-  const photoRows = await writePhotoFiles(services, archive, backup.photos);
+  const photoRows = await restorePhotoFiles(services, archive, backup.photos);
 
   try {
     await database.runTransaction(async transaction => {

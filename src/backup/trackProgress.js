@@ -20,7 +20,6 @@ export const trackWrites = (archive, progressOptions) => {
   const countBytes = createByteCounter(progressOptions);
 
   return {
-    ...archive,
     addMember: async (name, bytes, crc32) => {
       await archive.addMember(name, bytes, crc32);
       countBytes(bytes);

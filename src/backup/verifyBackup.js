@@ -16,11 +16,8 @@ import {
 } from './format/archiveLayout';
 import { RECORD_SCHEMAS } from './format/recordSchemas';
 import { settingsSchema } from './format/settingsSchema';
-import {
-  forEachRecordPage,
-  readJsonMember,
-  readPhotoMember,
-} from './readMembers';
+import { verifyPhotos } from './photoMembers';
+import { forEachRecordPage, readJsonMember } from './readMembers';
 import { trackReads } from './trackProgress';
 
 /**
@@ -28,7 +25,7 @@ import { trackReads } from './trackProgress';
  * @property {ArchiveReader} archive Readable while the file exists.
  * @property {object} manifest
  * @property {object} settings
- * @property {object[]} photos
+ * @property {object[]} photos The result of `verifyPhotos`.
  */
 
 const parseMember = (schema, value, memberName) => {
@@ -111,9 +108,7 @@ export const verifyBackup = async (
     await readJsonMember(crypto, trackedArchive, SETTINGS_NAME),
     SETTINGS_NAME,
   );
-  const photos = await verifyRecords(services, trackedArchive, manifest);
-  for (const photo of photos) {
-    await readPhotoMember(trackedArchive, photo.id);
-  }
+  const photoRecords = await verifyRecords(services, trackedArchive, manifest);
+  const photos = await verifyPhotos(trackedArchive, photoRecords);
   return { archive, manifest, settings, photos };
 };

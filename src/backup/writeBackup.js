@@ -6,6 +6,7 @@ import { readPhotoFile } from '../photos/photoFiles';
 import { encodeUtf8 } from '../utils/bytes';
 import { assertBackupSize, assertFreeSpace } from './backupAssertions';
 import { createBackupCodec } from './backupCodec';
+import { copyWithReadAhead } from './concurrency';
 import {
   FORMAT_NAME,
   FORMAT_VERSION,
@@ -43,10 +44,7 @@ const writePhotos = async (services, archive, photos) => {
   );
   const records = [];
 
-  const readPhotoAt = index =>
-    index < existingPhotos.length
-      ? readPhotoFile(services, existingPhotos[index].fileName)
-      : null;
+  const readPhoto = ({ fileName }) => readPhotoFile(services, fileName);
 
   const addPhoto = async (photo, jpeg) => {
     if (jpeg !== null) {
@@ -55,34 +53,16 @@ const writePhotos = async (services, archive, photos) => {
     }
   };
 
-  // A native thread reads the next photo while this one is encrypted and written.
-  let nextJpeg = await readPhotoAt(0);
-  for (const [index, photo] of existingPhotos.entries()) {
-    [nextJpeg] = await Promise.all([
-      readPhotoAt(index + 1),
-      addPhoto(photo, nextJpeg),
-    ]);
-  }
+  await copyWithReadAhead(existingPhotos, readPhoto, addPhoto);
   await addJsonMember(archive, getPageName('photos', 1), records);
   return records.length;
 };
 
-/**
- * Writes a backup to `path`. `runInTransaction(callback)` supplies a
- * TransactionContext. Photos are copied after that transaction, so that they do
- * not delay other commands.
- *
- * @returns {Promise<{ skippedPhotoCount: number }>}
- */
-export const writeBackup = async (
+const addMembers = async (
   services,
-  { path, passphrase, runInTransaction, reportProgress },
+  writer,
+  { runInTransaction, reportProgress },
 ) => {
-  const writer = await createBackupCodec(services).createArchive(
-    path,
-    passphrase,
-  );
-
   const writeSnapshot = async context => {
     const photos = await listOwnedPhotos(context.transaction);
     const totalByteCount = await estimateByteCount(context.transaction, photos);
@@ -114,6 +94,20 @@ export const writeBackup = async (
     entryCount: recordCounts.entries,
     recordCounts: { ...recordCounts, photos: photoCount },
   });
-  await archive.finishArchive();
   return { skippedPhotoCount: photos.length - photoCount };
 };
+
+/**
+ * Writes a backup to `path`. `runInTransaction(callback)` supplies a
+ * TransactionContext. Photos are copied after that transaction, so that they do
+ * not delay other commands.
+ *
+ * @param {{ path, passphrase, runInTransaction, reportProgress }} options
+ * @returns {Promise<{ skippedPhotoCount: number }>}
+ */
+export const writeBackup = (services, options) =>
+  createBackupCodec(services).writeArchive(
+    options.path,
+    options.passphrase,
+    writer => addMembers(services, writer, options),
+  );

@@ -13,7 +13,7 @@ export const writePhotoFile = async (
   const nonce = crypto.randomBytes(NONCE_SIZE);
   await fileSystem.writeFile(
     `${photoDirectory}/${fileName}`,
-    concatBytes([nonce, crypto.encryptBytes(photoKey, nonce, jpeg)]),
+    concatBytes([nonce, ...crypto.encryptBytes(photoKey, nonce, jpeg)]),
   );
   return fileName;
 };

@@ -32,17 +32,20 @@ const isRequiredSegment = (marker, segment) => {
   );
 };
 
-const isInsideScan = marker =>
-  marker === MARKERS.stuffedByte ||
-  (marker >= MARKERS.firstRestart && marker <= MARKERS.lastRestart);
+const isRestartMarker = marker =>
+  marker >= MARKERS.firstRestart && marker <= MARKERS.lastRestart;
 
 // indexOf is native, so the interpreter visits about one byte in 256.
 const findScanEnd = (bytes, startOffset) => {
   let offset = bytes.indexOf(MARKER_PREFIX, startOffset);
-  while (offset !== -1 && isInsideScan(bytes[offset + 1])) {
+  while (offset !== -1) {
+    const marker = bytes[offset + 1];
+    if (marker !== MARKERS.stuffedByte && !isRestartMarker(marker)) {
+      return offset;
+    }
     offset = bytes.indexOf(MARKER_PREFIX, offset + MARKER_SIZE);
   }
-  return offset === -1 ? bytes.length : offset;
+  return bytes.length;
 };
 
 const findSegmentEnd = (bytes, offset) => {

@@ -1,4 +1,4 @@
-import { concatBytes, MEBIBYTE } from '../utils/bytes';
+import { MEBIBYTE } from '../utils/bytes';
 
 const CIPHER_NAME = 'chacha20-poly1305';
 const KEY_SIZE = 32;
@@ -41,11 +41,7 @@ export const createCryptoPrimitives = library => ({
       nonce,
       CIPHER_OPTIONS,
     );
-    return concatBytes([
-      cipher.update(plaintext),
-      cipher.final(),
-      cipher.getAuthTag(),
-    ]);
+    return [cipher.update(plaintext), cipher.final(), cipher.getAuthTag()];
   },
 
   decryptBytes: (key, nonce, ciphertext) => {

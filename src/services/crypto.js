@@ -12,8 +12,9 @@ import { createCryptoPrimitives } from './createCryptoPrimitives';
  * @property {(password, salt, cost: { N, r, p }) => Promise<Uint8Array>} deriveScryptKey
  * @property {(key, salt, info) => Uint8Array} deriveHkdfKey HKDF-SHA-256.
  * @property {(key, message) => Uint8Array} computeHmac HMAC-SHA-256.
- * @property {(key, nonce, plaintext) => Uint8Array} encryptBytes
- *   ChaCha20-Poly1305. The result ends with the 16-byte tag.
+ * @property {(key, nonce, plaintext) => Uint8Array[]} encryptBytes
+ *   ChaCha20-Poly1305. The ciphertext ends with the 16-byte tag. It is returned in
+ *   parts, so that a caller copies it only once, together with its own bytes.
  * @property {(key, nonce, ciphertext) => Uint8Array | null} decryptBytes Null
  *   when authentication fails.
  * @property {(bytes: Uint8Array) => string} encodeBase64

@@ -9,6 +9,7 @@ import {
   readFile,
   stat,
   unlink,
+  write,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
@@ -25,6 +26,8 @@ import { fromByteArray, toByteArray } from 'react-native-quick-base64';
  * @property {(path: string, position: number, byteCount: number) => Promise<Uint8Array>} readFileRange
  *   The range must lie inside the file. The result can be shorter.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} writeFile
+ * @property {(path: string, position: number, bytes: Uint8Array) => Promise<void>} writeFileRange
+ *   Overwrites a range of an existing file.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} appendFile
  *   Creates a missing file.
  * @property {(path: string) => Promise<void>} deletePath Recursive. A missing
@@ -65,6 +68,8 @@ export const createFileSystem = () => ({
   readFileRange: async (path, position, byteCount) =>
     toByteArray(await read(path, byteCount, position, 'base64')),
   writeFile: (path, bytes) => writeFile(path, fromByteArray(bytes), 'base64'),
+  writeFileRange: (path, position, bytes) =>
+    write(path, fromByteArray(bytes), position, 'base64'),
   appendFile: (path, bytes) => appendFile(path, fromByteArray(bytes), 'base64'),
   deletePath,
 });

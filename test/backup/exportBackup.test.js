@@ -62,16 +62,22 @@ describe('createBackupFile', () => {
   it('writes no plaintext to any file', async () => {
     const testContext = await createContext();
     await attachPhotos(testContext, 'entry', [BASELINE_JPEG]);
-    const spies = ['writeFile', 'appendFile'].map(name =>
+    const spies = ['writeFile', 'writeFileRange', 'appendFile'].map(name =>
       jest.spyOn(testContext.services.fileSystem, name),
     );
 
     const { bytes } = await exportBackup(testContext);
 
     const writtenBytes = Buffer.concat(
-      spies.flatMap(spy => spy.mock.calls.map(call => call[1])),
+      spies.flatMap(spy => spy.mock.calls.map(call => call.at(-1))),
     );
-    expect(writtenBytes.equals(bytes)).toBe(true);
+    // The 150-byte header overwrites as many zeros.
+    const expectedBytes = Buffer.concat([
+      bytes.subarray(0, 150),
+      Buffer.alloc(150),
+      bytes.subarray(150),
+    ]);
+    expect(writtenBytes.equals(expectedBytes)).toBe(true);
     expect(writtenBytes.toString('latin1')).not.toMatch(
       /Deep work|JFIF|manifest/,
     );

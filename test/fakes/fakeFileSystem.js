@@ -45,6 +45,11 @@ export const createFakeFileSystem = (files = new Map()) => {
     readFileRange: async (path, position, byteCount) =>
       (await readFile(path)).slice(position, position + byteCount),
     writeFile,
+    writeFileRange: async (path, position, bytes) => {
+      const content = await readFile(path);
+      content.set(bytes, position);
+      await files.set(path, content);
+    },
     appendFile: async (path, bytes) =>
       writeFile(path, concatBytes([(await files.get(path)) ?? [], bytes])),
     deletePath: async path => {

@@ -42,7 +42,9 @@ describe.each([
   });
 
   it('decrypts what it encrypted', () => {
-    const ciphertext = crypto.encryptBytes(KEY, NONCE, Uint8Array.of(1, 2, 3));
+    const ciphertext = Buffer.concat(
+      crypto.encryptBytes(KEY, NONCE, Uint8Array.of(1, 2, 3)),
+    );
 
     expect([...crypto.decryptBytes(KEY, NONCE, ciphertext)]).toEqual([1, 2, 3]);
   });

@@ -1,5 +1,11 @@
 import { createFileSystem } from '../../src/services/fileSystem';
-import { appendFile, exists, read, unlink } from './nativeFileSystemMock';
+import {
+  appendFile,
+  exists,
+  read,
+  unlink,
+  write,
+} from './nativeFileSystemMock';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
   require('./nativeFileSystemMock'),
@@ -22,6 +28,12 @@ describe('fileSystem', () => {
     await fileSystem.appendFile('/file', Uint8Array.of(0, 255));
 
     expect(appendFile).toHaveBeenCalledWith('/file', 'AP8=', 'base64');
+  });
+
+  it('overwrites a range as base64', async () => {
+    await fileSystem.writeFileRange('/file', 0, Uint8Array.of(0, 255));
+
+    expect(write).toHaveBeenCalledWith('/file', 'AP8=', 0, 'base64');
   });
 
   it('ignores the deletion of a missing path', async () => {

@@ -6,6 +6,7 @@ export const exists = jest.fn(async () => true);
 export const read = jest.fn();
 export const readdir = jest.fn();
 export const unlink = jest.fn();
+export const write = jest.fn();
 
 /** Resolves to the paths that `deleteFiles` unlinks, given the directory contents. */
 export const listUnlinkedPaths = async (deleteFiles, namesByDirectory) => {

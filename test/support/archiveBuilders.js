@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
-import { createAgeWriter } from '../../src/backup/age/createAgeWriter';
+import { writeAgeFile } from '../../src/backup/age/writeAgeFile';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { createFakeFileSystem } from '../fakes/fakeFileSystem';
 import { BASIC_CATALOG, buildEntry, parseTime } from './builders';
 import { PASSPHRASE } from './backupActions';
 import { BASELINE_JPEG } from './jpegFixtures';
@@ -81,13 +82,12 @@ export const buildZip = ({
 };
 
 export const encryptFile = async (crypto, plaintext) => {
-  const blocks = [];
-  const writer = await createAgeWriter(crypto, PASSPHRASE, async block =>
-    blocks.push(block),
+  const fileSystem = createFakeFileSystem();
+  const file = { path: '/file.age', passphrase: PASSPHRASE };
+  await writeAgeFile({ crypto, fileSystem }, file, writeBytes =>
+    writeBytes(plaintext),
   );
-  await writer.writeBytes(plaintext);
-  await writer.finishStream();
-  return Buffer.concat(blocks);
+  return Buffer.from(await fileSystem.readFile(file.path));
 };
 
 export const buildBackupFile = ({ services }, zipOptions) =>

@@ -10,6 +10,7 @@ const BASE64_OF_32_BYTES = '[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]';
 const HEADER_PATTERN = new RegExp(
   `^(${HEADER_PREFIX}(${BASE64_OF_16_BYTES}) ([1-9]\\d?)\n(${BASE64_OF_32_BYTES})\n---) (${BASE64_OF_32_BYTES})\n`,
 );
+/** The size with a two-digit work factor, which is what `createHeader` returns. */
 export const MAX_HEADER_SIZE = 150;
 
 const SALT_SIZE = 16;
@@ -58,7 +59,9 @@ export const createHeader = async (crypto, fileKey, passphrase) => {
     salt,
     workFactor: WORK_FACTOR,
   });
-  const wrappedKey = crypto.encryptBytes(wrapKey, ZERO_NONCE, fileKey);
+  const wrappedKey = concatBytes(
+    crypto.encryptBytes(wrapKey, ZERO_NONCE, fileKey),
+  );
   const text = [
     `${HEADER_PREFIX}${encodeUnpadded(crypto, salt)} ${WORK_FACTOR}`,
     encodeUnpadded(crypto, wrappedKey),

@@ -4,6 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import { useTheme } from '../../../context/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getArcPath } from '../../../utils/getArcPath';
 
 const RING = { size: 168, radius: 46, strokeWidth: 7 };
@@ -15,6 +16,7 @@ const BackupProgress = ({ progress, onCancel }) => {
   const { colors } = useTheme();
   const { stage, percent, isCancelling } = progress;
   const title = t(`backup.stages.${stage}.title`);
+  useAnnouncement(title);
 
   return (
     <>
@@ -62,7 +64,7 @@ const BackupProgress = ({ progress, onCancel }) => {
             )}
           </View>
         </View>
-        <AppText aria-live="polite" variant="headline" className="text-center">
+        <AppText variant="headline" className="text-center">
           {title}
         </AppText>
         <AppText tone="secondary" className="min-h-[44px] text-center">

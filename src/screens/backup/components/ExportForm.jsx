@@ -64,7 +64,6 @@ const ExportForm = ({ initialPassphrase, error, onSubmit }) => {
           control={control}
           name="confirmation"
           label={t('backup.export.confirmation')}
-          returnKeyType="done"
           onSubmitEditing={handleExport}
         />
       </Card>

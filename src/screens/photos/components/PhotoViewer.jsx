@@ -8,6 +8,7 @@ import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import Overlay from '../../../components/Overlay';
 import { ThemeProvider } from '../../../context/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import PhotoImage from './PhotoImage';
 import ZoomableView from './ZoomableView';
@@ -21,6 +22,7 @@ const PhotoViewer = ({ photoIds, index, onIndexChange, onClose }) => {
     position: index + 1,
     total: photoIds.length,
   });
+  useAnnouncement(title);
 
   const canStep = step => photoIds[index + step] !== undefined;
 
@@ -38,12 +40,7 @@ const PhotoViewer = ({ photoIds, index, onIndexChange, onClose }) => {
           style={{ paddingTop: top, paddingBottom: bottomInset }}
         >
           <View className="flex-row items-center justify-between gap-3 py-3 pl-5 pr-4">
-            <AppText
-              role="heading"
-              aria-live="polite"
-              variant="title"
-              className="shrink"
-            >
+            <AppText role="heading" variant="title" className="shrink">
               {title}
             </AppText>
             <IconButton

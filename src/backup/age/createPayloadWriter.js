@@ -1,38 +1,19 @@
 import { concatBytes } from '../../utils/bytes';
-import { createHeader } from './ageHeader';
-import {
-  CHUNK_SIZE,
-  CHUNKS_PER_BLOCK,
-  derivePayloadKey,
-  getChunkNonce,
-  PAYLOAD_NONCE_SIZE,
-} from './agePayload';
-
-const FILE_KEY_SIZE = 16;
+import { CHUNK_SIZE, CHUNKS_PER_BLOCK, getChunkNonce } from './agePayload';
 
 /**
- * Encrypts a stream, and passes the age file in blocks to the async `writeBlock`.
+ * Encrypts a stream, and passes its chunks in blocks to the async `writeBlock`.
  * Await each `writeBytes`, then `finishStream`.
  */
-export const createAgeWriter = async (crypto, passphrase, writeBlock) => {
-  const fileKey = crypto.randomBytes(FILE_KEY_SIZE);
-  const payloadNonce = crypto.randomBytes(PAYLOAD_NONCE_SIZE);
-  const payloadKey = derivePayloadKey(crypto, fileKey, payloadNonce);
-  await writeBlock(
-    concatBytes([
-      await createHeader(crypto, fileKey, passphrase),
-      payloadNonce,
-    ]),
-  );
-
+export const createPayloadWriter = (crypto, payloadKey, writeBlock) => {
   const chunk = new Uint8Array(CHUNK_SIZE);
-  const encryptedChunks = [];
+  const blockParts = [];
   let chunkLength = 0;
   let chunkIndex = 0;
 
   const encryptChunk = async ({ isFinal }) => {
-    encryptedChunks.push(
-      crypto.encryptBytes(
+    blockParts.push(
+      ...crypto.encryptBytes(
         payloadKey,
         getChunkNonce(chunkIndex, isFinal),
         chunk.subarray(0, chunkLength),
@@ -40,8 +21,8 @@ export const createAgeWriter = async (crypto, passphrase, writeBlock) => {
     );
     chunkIndex += 1;
     chunkLength = 0;
-    if (isFinal || encryptedChunks.length === CHUNKS_PER_BLOCK) {
-      await writeBlock(concatBytes(encryptedChunks.splice(0)));
+    if (isFinal || chunkIndex % CHUNKS_PER_BLOCK === 0) {
+      await writeBlock(concatBytes(blockParts.splice(0)));
     }
   };
 
