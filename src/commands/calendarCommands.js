@@ -27,6 +27,10 @@ const resolveActivity = async (
   { transaction, createId },
   { event, target, mode },
 ) => {
+  if (target.activityId) {
+    return { activityId: target.activityId, hasNewActivity: false };
+  }
+
   const { groupId, activityName } = namedActivitySchema.parse(target);
   const { activities } = (await readCatalog(transaction)).groupsById[groupId];
   const existingActivity = findActiveByName(activities, activityName);
@@ -50,7 +54,7 @@ const resolveActivity = async (
 
 /**
  * Resolves to the new Entry for the CalendarEvent `event`, with `hasNewActivity`.
- * `target` is the `{ groupId, activityName }` of an existing or a new activity.
+ * `target` is either `{ activityId }` or `{ groupId, activityName }`.
  */
 export const trackCalendarEvent = async (context, { event, target }) => {
   await assertUntracked(context.transaction, event);

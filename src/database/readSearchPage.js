@@ -113,7 +113,7 @@ export const readSearchPage = async (context, { term, cursor }) => {
   const searchRange = range =>
     listResults(context, { term, activityIds, cursor, ...range });
 
-  // A scan that finds few matches reads its whole index. A common term fills the
+  // A scan that finds few matches reads the full index. A common term fills the
   // page from the recent range, so its cost does not grow with the history.
   const recentResults = await searchRange(getRecentRange(context));
   const candidates =

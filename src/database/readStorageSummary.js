@@ -3,6 +3,7 @@ export const readStorageSummary = async transaction => {
     `SELECT
       (SELECT count(*) FROM activity_groups) AS groupCount,
       (SELECT count(*) FROM entries) AS entryCount,
+      (SELECT count(*) FROM focus_sessions) AS focusSessionCount,
       (SELECT count(*) FROM reflections) AS reflectionCount,
       count(*) AS photoCount,
       total(byte_count) + (

@@ -14,14 +14,17 @@ beforeEach(async () => {
   testContext = await createTestContext({ records: BASIC_CATALOG });
 });
 
-const trackWithName = (activityName, eventProperties) =>
+const trackAsMeeting = properties =>
   testContext.runCommand(trackCalendarEvent, {
-    event: buildCalendarEvent(eventProperties),
-    target: { groupId: 'group', activityName },
+    event: buildCalendarEvent(properties),
+    target: { activityId: 'meeting' },
   });
 
-const trackAsMeeting = eventProperties =>
-  trackWithName('Meeting', eventProperties);
+const trackWithName = activityName =>
+  testContext.runCommand(trackCalendarEvent, {
+    event: buildCalendarEvent(),
+    target: { groupId: 'group', activityName },
+  });
 
 describe('trackCalendarEvent', () => {
   it.each([
