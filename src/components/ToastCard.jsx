@@ -32,7 +32,7 @@ const ToastCard = ({ type, message, actions, onHide }) => {
 
   return (
     <View
-      className="mx-4 min-h-[54px] flex-row items-center self-stretch rounded-3xl bg-surface pl-4 pr-1"
+      className="min-h-[54px] flex-row items-center rounded-3xl bg-surface pl-4 pr-1"
       style={elevations.floating}
     >
       <Icon icon={icon} size={18} color={colors[colorName]} />

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useServices } from '../context/ServicesContext';
+import { InverseTheme } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useBottomInset';
 import ToastCard from './ToastCard';
 
@@ -14,12 +15,14 @@ const NAVIGATION_GRACE_PERIOD_MS = 1000;
 // The library keeps a hidden toast mounted, where a screen reader would find it.
 const renderToast = ({ isVisible, type, text1, props, hide }) =>
   isVisible && (
-    <ToastCard
-      type={type}
-      message={text1}
-      actions={props.actions}
-      onHide={hide}
-    />
+    <InverseTheme className="mx-4 self-stretch">
+      <ToastCard
+        type={type}
+        message={text1}
+        actions={props.actions}
+        onHide={hide}
+      />
+    </InverseTheme>
   );
 
 const TOAST_CONFIG = {

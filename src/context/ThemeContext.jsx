@@ -23,19 +23,36 @@ const STATUS_BAR_STYLES = { light: 'dark-content', dark: 'light-content' };
 
 const ThemeContext = createContext(null);
 
+const ThemeScope = ({ colorScheme, className, children }) => (
+  <ThemeContext value={THEMES[colorScheme]}>
+    <View className={className} style={COLOR_VARIABLES[colorScheme]}>
+      {children}
+    </View>
+  </ThemeContext>
+);
+
 /** @param {{ appearance: 'system' | 'light' | 'dark' }} props */
 export const ThemeProvider = ({ appearance, children }) => {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
 
   return (
-    <ThemeContext value={THEMES[colorScheme]}>
+    <ThemeScope colorScheme={colorScheme} className="flex-1">
       <StatusBar barStyle={STATUS_BAR_STYLES[colorScheme]} />
-      <View className="flex-1" style={COLOR_VARIABLES[colorScheme]}>
-        <View className="flex-1 bg-background">{children}</View>
-      </View>
-    </ThemeContext>
+      <View className="flex-1 bg-background">{children}</View>
+    </ThemeScope>
   );
 };
 
 export const useTheme = () => useContext(ThemeContext);
+
+/** Draws `children` in the other theme, so that they stand out from any card. */
+export const InverseTheme = ({ className, children }) => {
+  const colorScheme = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
+
+  return (
+    <ThemeScope colorScheme={colorScheme} className={className}>
+      {children}
+    </ThemeScope>
+  );
+};

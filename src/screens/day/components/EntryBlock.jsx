@@ -33,6 +33,11 @@ const EntryBlock = ({
   const color = getActivityColor(summary.group, summary.activity);
   const { tint } = getAccent(summary.group.color);
   const isFilled = block.segments.some(({ height }) => height >= frame.height);
+  // The label does not continue across a pause or into planned time.
+  const labelFrame = {
+    ...frame,
+    height: block.segments[0]?.height ?? frame.height,
+  };
 
   return (
     <Touchable
@@ -53,7 +58,11 @@ const EntryBlock = ({
         <Segment key={index} segment={segment} color={color} tint={tint} />
       ))}
       <StickyLabel frame={frame} scrollOffset={scrollOffset}>
-        <EntryBlockLabel summary={summary} note={entry.note} frame={frame} />
+        <EntryBlockLabel
+          summary={summary}
+          note={entry.note}
+          frame={labelFrame}
+        />
       </StickyLabel>
     </Touchable>
   );
