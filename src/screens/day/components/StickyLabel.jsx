@@ -1,6 +1,7 @@
 import Animated, {
   clamp,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
 import { CARD_GAP } from '../../../constants/layout';
@@ -11,11 +12,15 @@ const MIN_BLOCK_HEIGHT = 100;
 const ScrollFollower = ({ frame: { top, height }, scrollOffset, children }) => {
   const labelHeight = useSharedValue(height);
 
-  const animatedStyle = useAnimatedStyle(() => {
+  // As a derived value, it updates the view only while the label moves.
+  const translateY = useDerivedValue(() => {
     const hiddenHeight = scrollOffset.get() - CARD_GAP - top;
     const maxOffset = Math.max(0, height - labelHeight.get());
-    return { transform: [{ translateY: clamp(hiddenHeight, 0, maxOffset) }] };
+    return clamp(hiddenHeight, 0, maxOffset);
   });
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: translateY.get() }],
+  }));
 
   return (
     <Animated.View

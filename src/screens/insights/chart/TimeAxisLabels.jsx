@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 
@@ -34,4 +35,4 @@ const TimeAxisLabels = ({ ticks }) => (
   </View>
 );
 
-export default TimeAxisLabels;
+export default memo(TimeAxisLabels);
