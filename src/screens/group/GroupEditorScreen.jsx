@@ -3,12 +3,17 @@ import DetailHeader from '../../components/DetailHeader';
 import ErrorState from '../../components/ErrorState';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
+import { DATA_ONLY_OPTIONS } from '../../hooks/queryOptions';
 import { useGetCatalogQuery } from '../../store/databaseApi';
 import GroupForm from './components/GroupForm';
 
 const GroupEditorScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { data: catalog, isError, refetch } = useGetCatalogQuery();
+  const {
+    data: catalog,
+    isError,
+    refetch,
+  } = useGetCatalogQuery(undefined, DATA_ONLY_OPTIONS);
   const groupId = route.params?.groupId;
   const title = t(groupId ? 'groupEditor.editTitle' : 'groupEditor.newTitle');
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NEW_ACTIVITY } from '../../../domain/groupDraft';
 import { useDraftList } from '../hooks/useDraftList';
@@ -30,4 +31,4 @@ const ActivitiesSection = ({ control, color, initialGroup }) => {
   );
 };
 
-export default ActivitiesSection;
+export default memo(ActivitiesSection);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../context/DeviceContext';
 import { NEW_FIELD } from '../../../domain/groupDraft';
@@ -32,4 +33,4 @@ const FieldsSection = ({ control, color, initialGroup }) => {
   );
 };
 
-export default FieldsSection;
+export default memo(FieldsSection);

@@ -1,5 +1,5 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -57,4 +57,4 @@ const GroupIdentityCard = ({ control }) => {
   );
 };
 
-export default GroupIdentityCard;
+export default memo(GroupIdentityCard);

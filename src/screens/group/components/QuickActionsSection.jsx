@@ -1,6 +1,6 @@
 import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../context/DeviceContext';
@@ -96,4 +96,4 @@ const QuickActionsSection = ({ control, color, initialGroup }) => {
   );
 };
 
-export default QuickActionsSection;
+export default memo(QuickActionsSection);
