@@ -38,8 +38,8 @@ export const restoreArchivedItem = ({ transaction }, { type, id }) =>
   updateArchivedAt(transaction, TABLES_BY_TYPE[type], { id, archivedAt: null });
 
 /** Deletes open timers too. A linked focus phase continues without its link. */
-export const deleteGroup = ({ transaction }, { groupId }) =>
-  deleteGroupRow(transaction, groupId);
+export const deleteGroup = ({ transaction, now }, { groupId }) =>
+  deleteGroupRow(transaction, groupId, now);
 
 /** `toIndex` counts active groups only. Archived groups are sorted after them. */
 export const moveGroup = async ({ transaction }, { groupId, toIndex }) => {

@@ -116,8 +116,17 @@ export const deleteUnusedActivity = (transaction, activityId) =>
   );
 
 /** Foreign keys cascade to the group's definitions, entries and photos. */
-export const deleteGroupRow = (transaction, groupId) =>
-  transaction.execute('DELETE FROM activity_groups WHERE id = ?', [groupId]);
+export const deleteGroupRow = async (transaction, groupId, deletedAt) => {
+  // An offline watch can still know an entry under an activity of another group.
+  await transaction.execute(
+    `INSERT OR IGNORE INTO entry_tombstones SELECT id, ? FROM entries
+      WHERE activity_id IN (SELECT id FROM activities WHERE group_id = ?)`,
+    [deletedAt, groupId],
+  );
+  await transaction.execute('DELETE FROM activity_groups WHERE id = ?', [
+    groupId,
+  ]);
+};
 
 /** @returns {Promise<{ entryCount: number, photoCount: number }>} */
 export const countGroupRecords = async (transaction, groupId) => {

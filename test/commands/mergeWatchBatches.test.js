@@ -1,6 +1,12 @@
 import { deleteEntry, updateEntry } from '../../src/commands/entryCommands';
+import { deleteGroup } from '../../src/commands/groupCommands';
 import { stopTimer } from '../../src/commands/timerCommands';
-import { buildActivity, buildEntry, parseTime } from '../support/builders';
+import {
+  buildActivity,
+  buildEntry,
+  buildGroup,
+  parseTime,
+} from '../support/builders';
 import {
   buildWatchRecord,
   createWatchTestContext,
@@ -151,6 +157,27 @@ describe('mergeWatchBatches', () => {
 
     expect(await listEntries()).toEqual([]);
     expect(connectionState.snapshot.acknowledgedBatchIds).toEqual(['batch-1']);
+  });
+
+  it('does not restore an entry that was moved to a deleted group', async () => {
+    const { receiveRecords, listEntries, runCommand } =
+      await createWatchTestContext({
+        records: {
+          groups: [buildGroup(), buildGroup({ id: 'other' })],
+          activities: [
+            buildActivity(),
+            buildActivity({ id: 'run', groupId: 'other' }),
+          ],
+          entries: [buildEntry({ id: 'timer', activityId: 'run', end: null })],
+        },
+      });
+    await runCommand(deleteGroup, { groupId: 'other' });
+
+    await receiveRecords(
+      buildWatchRecord({ id: 'timer', activityId: 'deep-work', end: '10:00' }),
+    );
+
+    expect(await listEntries()).toEqual([]);
   });
 
   it('keeps a record whose activity is archived', async () => {
