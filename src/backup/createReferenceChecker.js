@@ -1,4 +1,5 @@
 import { AppError } from '../domain/AppError';
+import { isKnownTimeZone } from '../domain/localTime';
 import { assertIntact, createDamageError } from './backupAssertions';
 
 const VALUE_PREDICATES = {
@@ -6,14 +7,6 @@ const VALUE_PREDICATES = {
   choice: (value, field) => field.options.some(option => option.id === value),
   text: value => typeof value === 'string',
   photo: value => Array.isArray(value),
-};
-
-const isKnownTimeZone = (clock, timeZone) => {
-  try {
-    return Number.isFinite(clock.getUtcOffsetMinutes(timeZone, 0));
-  } catch {
-    return false;
-  }
 };
 
 const assertExists = (recordsById, id, property) => {

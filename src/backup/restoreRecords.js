@@ -2,7 +2,7 @@ import { GROUP_ICONS } from '../constants/groupIcons';
 import { countRows, deleteAllRecords } from '../database/backupRepository';
 import { upsertEntries } from '../database/entryRepository';
 import { updateDatasetId } from '../database/installationRepository';
-import { upsertPhotos } from '../database/photoRepository';
+import { PHOTO_TABLE, upsertPhotos } from '../database/photoRepository';
 import { upsertRecords } from '../database/records';
 import { upsertReflections } from '../database/reflectionRepository';
 import {
@@ -43,12 +43,19 @@ const insertPage = ({ transaction, deviceId }, collectionName, records) => {
 
 const insertCollections = async (
   { crypto, deviceId },
-  { transaction, archive, recordCounts },
+  { transaction, archive },
 ) => {
-  for (const [collectionName, table] of Object.entries(COLLECTION_TABLES)) {
+  for (const collectionName of Object.keys(COLLECTION_TABLES)) {
     await forEachRecordPage({ crypto, archive, collectionName }, records =>
       insertPage({ transaction, deviceId }, collectionName, records),
     );
+  }
+};
+
+// An upsert merges records that have the same id, which lowers the row count.
+const assertUniqueIds = async (transaction, { recordCounts }) => {
+  const tables = { ...COLLECTION_TABLES, photos: PHOTO_TABLE };
+  for (const [collectionName, table] of Object.entries(tables)) {
     assertIntact(
       (await countRows(transaction, table)) === recordCounts[collectionName],
       `${collectionName} has a duplicate id`,
@@ -72,10 +79,10 @@ export const restoreRecords = async (services, backup, reportProgress) => {
 
   try {
     await database.runTransaction(async transaction => {
-      const { recordCounts } = backup.manifest;
       await deleteAllRecords(transaction);
-      await insertCollections(services, { transaction, archive, recordCounts });
+      await insertCollections(services, { transaction, archive });
       await upsertPhotos(transaction, photoRows);
+      await assertUniqueIds(transaction, backup.manifest);
       await updateDatasetId(transaction, crypto.randomUUID());
     });
   } catch (error) {

@@ -2,6 +2,7 @@ import { readInstallation } from '../../src/database/installationRepository';
 import { importBackup } from '../../src/store/importBackup';
 import {
   buildBackupFile,
+  buildPhotoRecord,
   buildRestoredEntry,
   buildZip,
 } from '../support/archiveBuilders';
@@ -166,6 +167,10 @@ describe('importBackup', () => {
     [
       'a duplicate id',
       { entries: [buildRestoredEntry(), buildRestoredEntry()] },
+    ],
+    [
+      'a duplicate photo id',
+      { photos: [buildPhotoRecord(), buildPhotoRecord()] },
     ],
     [
       'a duplicate slot',

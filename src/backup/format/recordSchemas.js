@@ -17,10 +17,15 @@ const fieldValues = z.record(
   z.union([z.number(), z.string(), z.array(id)]),
 );
 
-export const timestampSchema = z
-  .int()
-  .min(Date.parse('1000-01-01T00:00Z'))
-  .max(Date.parse('9000-01-01T00:00Z'));
+const MIN_TIMESTAMP = Date.parse('1000-01-01T00:00Z');
+const MAX_TIMESTAMP = Date.parse('9000-01-01T00:00Z');
+
+// Each entry has several timestamps, and one check is faster than three chained ones.
+export const timestampSchema = z.custom(
+  value =>
+    Number.isInteger(value) && value >= MIN_TIMESTAMP && value <= MAX_TIMESTAMP,
+  `Expected an integer from ${MIN_TIMESTAMP} to ${MAX_TIMESTAMP}`,
+);
 
 // No timer in a file is open, so `endAt` is never null.
 const interval = { startAt: timestampSchema, endAt: timestampSchema };

@@ -1,29 +1,23 @@
 import { z } from 'zod';
-import { FOCUS_SETTING_RANGES } from '../../domain/focusSettings';
 
 const MAX_LATITUDE = 90;
 const MAX_LONGITUDE = 180;
 
-const createFocusInteger = name =>
-  z
-    .int()
-    .min(FOCUS_SETTING_RANGES[name].min)
-    .max(FOCUS_SETTING_RANGES[name].max);
-
 /**
  * The settings of format version 1. Parsing drops every other key, so the app
- * lock and the calendar ids neither leave a device nor arrive on one.
+ * lock and the calendar ids neither leave a device nor arrive on one. The ranges
+ * are literals, so that a narrower range in the app never rejects a released file.
  */
 export const settingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   opensEntrySheet: z.boolean(),
   showsNamesOnLockScreen: z.boolean(),
   focus: z.object({
-    focusMin: createFocusInteger('focusMin'),
-    shortMin: createFocusInteger('shortMin'),
-    longMin: createFocusInteger('longMin'),
-    longEvery: createFocusInteger('longEvery'),
-    dailyGoal: createFocusInteger('dailyGoal'),
+    focusMin: z.int().min(5).max(90),
+    shortMin: z.int().min(1).max(30),
+    longMin: z.int().min(5).max(60),
+    longEvery: z.int().min(2).max(8),
+    dailyGoal: z.int().min(1).max(20),
     goalLabel: z.string(),
     linkedActivityId: z.string().nullable(),
   }),

@@ -10,6 +10,7 @@ import {
   renderYourData,
   unlockBackup,
 } from '../../support/backupScreenActions';
+import { buildFocusSession } from '../../support/builders';
 import { BASELINE_JPEG } from '../../support/jpegFixtures';
 import { listTemporaryPaths } from '../../support/photoActions';
 import { pressButton, renderApp } from '../../support/renderApp';
@@ -33,6 +34,17 @@ describe('ImportBackupScreen', () => {
     expect(
       screen.getByLabelText('Entries: 2 on this phone, 1 in the backup'),
     ).toBeOnTheScreen();
+  });
+
+  it('warns a device whose only records are focus sessions', async () => {
+    const testContext = await renderYourData({
+      records: { focusSessions: [buildFocusSession()] },
+    });
+    await pressButton('Restore from a backup');
+
+    await unlockValidBackup(testContext);
+
+    expect(screen.getByText('This replaces everything')).toBeOnTheScreen();
   });
 
   it('keeps the records when the confirmation is cancelled', async () => {

@@ -22,7 +22,10 @@ const ImportConfirmation = ({ manifest, currentCounts, onConfirm }) => {
   // Entries and photos cannot exist without a group or a reflection.
   const isDeviceEmpty =
     currentCounts !== null &&
-    currentCounts.groupCount + currentCounts.reflectionCount === 0;
+    currentCounts.groupCount +
+      currentCounts.reflectionCount +
+      currentCounts.focusSessionCount ===
+      0;
 
   return (
     <>

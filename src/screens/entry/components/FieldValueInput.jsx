@@ -17,7 +17,12 @@ const TextValueInput = ({ field, input, error, onChange }) => (
 );
 
 const PhotoValueInput = ({ field, input, ...inputProps }) => (
-  <PhotoInput label={field.label} photoIds={input} {...inputProps} />
+  <PhotoInput
+    label={field.label}
+    addLabel={i18n.t('photos.addTo', { label: field.label })}
+    photoIds={input}
+    {...inputProps}
+  />
 );
 
 const INPUT_COMPONENTS = {

@@ -15,9 +15,16 @@ const MAX_PHOTO_COUNT = 10;
 /**
  * A controlled list of photo ids. A picked photo is stored at once without an
  * owner, and the command that saves the form assigns one. `children` is an
- * optional input beside the camera button.
+ * optional input beside the camera button, and `addLabel` names that button.
  */
-const PhotoInput = ({ label, photoIds, onChange, error, children }) => {
+const PhotoInput = ({
+  label,
+  addLabel,
+  photoIds,
+  onChange,
+  error,
+  children,
+}) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isAdding, setIsAdding] = useState(false);
@@ -34,7 +41,7 @@ const PhotoInput = ({ label, photoIds, onChange, error, children }) => {
         <View className="flex-row gap-2">
           {children && <View className="flex-1">{children}</View>}
           <Touchable
-            label={children ? t('photos.add') : t('photos.addTo', { label })}
+            label={addLabel ?? t('photos.add')}
             disabled={isFull}
             className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-2xl bg-surfaceVariant ${children ? 'max-h-[78px] w-[76px]' : 'flex-1 px-4'}`}
             onPress={() => setIsAdding(true)}
