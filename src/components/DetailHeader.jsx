@@ -11,8 +11,8 @@ const DetailHeader = ({ title, children }) => {
   const navigation = useNavigation();
 
   return (
-    <View className="flex-row items-center gap-2 px-4 pb-2 pt-3">
-      <View className="min-w-[72px] items-start">
+    <View className="flex-row items-center justify-between gap-2 px-4 pb-2 pt-3">
+      <View className="w-[72px] min-w-[44px] shrink">
         <IconButton
           icon={faArrowLeft}
           label={t('common.back')}
@@ -23,7 +23,7 @@ const DetailHeader = ({ title, children }) => {
         role="heading"
         variant="title"
         numberOfLines={2}
-        className="flex-1 text-center"
+        className="max-w-[54%] shrink-0 text-center"
       >
         {title}
       </AppText>
