@@ -49,6 +49,7 @@ const buildBundle = platform => {
     '-O',
     '-w',
     '-emit-binary',
+    '-output-source-map',
     '-out',
     bytecodePath,
     bundlePath,

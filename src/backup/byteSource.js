@@ -5,7 +5,7 @@ import { assertIntact } from './backupAssertions';
  * @typedef {object} ByteSource Random access to bytes that need not fit in memory.
  * @property {number} byteCount
  * @property {(position: number, byteCount: number) => Promise<Uint8Array>} readRange
- *   Resolves to the whole range, or rejects.
+ *   Resolves to the entire range, or rejects.
  */
 
 /**

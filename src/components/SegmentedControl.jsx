@@ -2,6 +2,9 @@ import { View } from 'react-native';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+// With more, the longest title would not fit an equal share of a small phone.
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 /** @param {{ options: Array<{ value: string, title: string }> }} props */
 const SegmentedControl = ({ label, options, value, onChange }) => (
   <View
@@ -17,11 +20,11 @@ const SegmentedControl = ({ label, options, value, onChange }) => (
           role="radio"
           label={option.title}
           aria-checked={isSelected}
-          className="min-h-[44px] flex-1 flex-row py-1"
+          className={`min-h-[44px] flex-row py-1 ${options.length > MAX_EQUAL_SEGMENT_COUNT ? 'shrink grow' : 'flex-1'}`}
           onPress={() => onChange(option.value)}
         >
           <View
-            className={`flex-1 justify-center rounded-full py-1 ${isSelected ? 'bg-surface' : 'bg-surfaceVariant'}`}
+            className={`shrink grow justify-center rounded-full py-1 ${isSelected ? 'bg-surface' : 'bg-surfaceVariant'}`}
           >
             <AppText
               variant="label"

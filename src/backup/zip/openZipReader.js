@@ -1,6 +1,6 @@
 /**
  * Reads members through the central directory. fflate can do that only with the
- * whole archive in memory, and its streaming reader ends an uncompressed member
+ * entire archive in memory, and its streaming reader ends an uncompressed member
  * at the first bytes that resemble a data descriptor, which a photo can contain.
  */
 import { inflateSync } from 'fflate';

@@ -7,6 +7,7 @@ import {
 import { JPEG_WITH_LOCATION } from '../../support/jpegFixtures';
 import {
   chooseFiles,
+  logCoffeeWithPhoto,
   openYourDataRow,
   PASSPHRASE,
   readDownload,
@@ -19,13 +20,7 @@ test('moves a photo without its location to a new installation', async ({
   page,
 }) => {
   await openApp(page, 'scenario=sample');
-  await getButton(page, 'Log Coffee').click();
-  await getButton(page, 'Add a photo').click();
-  await chooseFiles(page, 'Choose from library', {
-    'home.jpg': JPEG_WITH_LOCATION,
-  });
-  await getButton(page, 'View photo 1').waitFor();
-  await getButton(page, 'Save').click();
+  await logCoffeeWithPhoto(page, JPEG_WITH_LOCATION);
 
   await openYourDataRow(page, 'Export a backup');
   const backup = await readDownload(page, () => submitExportForm(page));

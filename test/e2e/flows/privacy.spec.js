@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { JPEG_WITH_LOCATION } from '../../support/jpegFixtures';
 import {
-  chooseFiles,
+  logCoffeeWithPhoto,
   openYourDataRow,
   readDownload,
   submitExportForm,
@@ -27,13 +27,7 @@ test('the free features make no request outside their own origin', async ({
   await getButton(page, 'Get started').click();
 
   await getButton(page, 'Add Food and drink').click();
-  await getButton(page, 'Log Coffee').click();
-  await getButton(page, 'Add a photo').click();
-  await chooseFiles(page, 'Choose from library', {
-    'home.jpg': JPEG_WITH_LOCATION,
-  });
-  await getButton(page, 'View photo 1').waitFor();
-  await getButton(page, 'Save').click();
+  await logCoffeeWithPhoto(page, JPEG_WITH_LOCATION);
 
   await openTab(page, 'Focus');
   await getButton(page, 'Start focus').click();

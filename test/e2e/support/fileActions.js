@@ -15,6 +15,14 @@ export const chooseFiles = async (page, buttonName, buffersByName) => {
   await (await fileChooser).setFiles(files);
 };
 
+export const logCoffeeWithPhoto = async (page, jpeg) => {
+  await getButton(page, 'Log Coffee').click();
+  await getButton(page, 'Add a photo').click();
+  await chooseFiles(page, 'Choose from library', { 'photo.jpg': jpeg });
+  await getButton(page, 'View photo 1').waitFor();
+  await getButton(page, 'Save').click();
+};
+
 export const openYourDataRow = async (page, rowName) => {
   await openTab(page, 'Settings');
   await getButton(page, 'Your data').click();

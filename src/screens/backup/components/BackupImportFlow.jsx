@@ -19,7 +19,7 @@ import ImportIntro from './ImportIntro';
 import UnlockForm from './UnlockForm';
 
 /**
- * A whole screen that needs no Redux store, so that recovery can use it too. After
+ * A screen that needs no Redux store, so that recovery can use it too. After
  * the confirmation it awaits `dispatchImport(thunk)`, which returns the thunk's
  * result. `currentCounts` is a storage summary, or null if that is unknown.
  */

@@ -13,7 +13,7 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 import PhotoImage from './PhotoImage';
 import ZoomableView from './ZoomableView';
 
-/** Shows `photoIds[index]` on the whole screen, dark in both themes. */
+/** Shows `photoIds[index]` in full screen, dark in both themes. */
 const PhotoViewer = ({ photoIds, index, onIndexChange, onClose }) => {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
