@@ -19,7 +19,7 @@ import TimerControls from './TimerControls';
 
 const getStatus = entry => {
   if (entry.state === 'paused') {
-    return { key: 'today.timer.pausedAt', at: entry.pauses.at(-1).startAt };
+    return { key: 'today.timer.pausedSince', at: entry.pauses.at(-1).startAt };
   }
   const deadline = getAutoStopDeadline(entry);
   return deadline === null
