@@ -1,24 +1,11 @@
 import { createInstance } from 'i18next';
-import common from './en/common.json';
-import today from './en/today.json';
-import groups from './en/groups.json';
-import calendar from './en/calendar.json';
-import focus from './en/focus.json';
-import history from './en/history.json';
-import photos from './en/photos.json';
-import backup from './en/backup.json';
-import settings from './en/settings.json';
-import insights from './en/insights.json';
-import purchase from './en/purchase.json';
-import weather from './en/weather.json';
-import compare from './en/compare.json';
-import watch from './en/watch.json';
+import en from './en.json';
 
 const i18n = createInstance();
 
 i18n.init({
   lng: 'en',
-  resources: {},
+  resources: { en: { translation: en } },
   initAsync: false,
   // Without explicit separators, i18next tests each key for natural language on
   // every call.

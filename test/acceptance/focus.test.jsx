@@ -1,12 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildCompletedSessions, buildRunningSession } from '../support/focusBuilders';
+import {
+  buildCompletedSessions,
+  buildRunningSession,
+} from '../support/focusBuilders';
 import { runStep } from '../support/renderApp';
 import { renderFocusTab } from '../support/renderFocusTab';
 
 const fireEndButtonEvent = (eventName, event) =>
-  runStep(() => fireEvent(screen.getByRole('button', { name: 'Hold to end' }), eventName, event));
+  runStep(() =>
+    fireEvent(
+      screen.getByRole('button', { name: 'Hold to end' }),
+      eventName,
+      event,
+    ),
+  );
 
-const renderRunningSession = () => renderFocusTab({ focusSessions: [buildRunningSession()] });
+const renderRunningSession = () =>
+  renderFocusTab({ focusSessions: [buildRunningSession()] });
 
 describe('ending a focus session', () => {
   it.each([100, 1499])('does nothing after a press of %i ms', async pressMs => {
@@ -28,13 +38,17 @@ describe('ending a focus session', () => {
     await advanceTime(1500);
 
     expect(await listFocusSessions()).toMatchObject([{ state: 'ended' }]);
-    expect(screen.getByRole('button', { name: 'Start focus' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Start focus' }),
+    ).toBeOnTheScreen();
   });
 
   it('ends the session through the screen-reader action', async () => {
     const { listFocusSessions } = await renderRunningSession();
 
-    await fireEndButtonEvent('accessibilityAction', { nativeEvent: { actionName: 'endSession' } });
+    await fireEndButtonEvent('accessibilityAction', {
+      nativeEvent: { actionName: 'endSession' },
+    });
 
     expect(await listFocusSessions()).toMatchObject([{ state: 'ended' }]);
   });
@@ -48,7 +62,10 @@ describe('breaks with longEvery 4', () => {
     const { advanceTime } = await renderFocusTab({
       now: '09:24:59',
       focus: { longEvery: 4 },
-      focusSessions: [...buildCompletedSessions(sessionNumber - 1), buildRunningSession()],
+      focusSessions: [
+        ...buildCompletedSessions(sessionNumber - 1),
+        buildRunningSession(),
+      ],
     });
 
     await advanceTime(1000);

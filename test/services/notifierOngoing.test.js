@@ -3,7 +3,9 @@ import { Platform } from 'react-native';
 import { createNotifier } from '../../src/services/notifier';
 import { parseTime } from '../support/builders';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 
 const COUNTDOWN = {
   id: 'focus',
@@ -16,7 +18,11 @@ const COUNTDOWN = {
 };
 
 /** Returns the notification that notifee received, if any. */
-const showCountdown = async ({ os = 'android', now = '09:15', ...properties } = {}) => {
+const showCountdown = async ({
+  os = 'android',
+  now = '09:15',
+  ...properties
+} = {}) => {
   jest.useFakeTimers({ now: parseTime(now) });
   jest.replaceProperty(Platform, 'OS', os);
   notifee.displayNotification.mockClear();
@@ -45,7 +51,10 @@ describe('showOngoing', () => {
   });
 
   it('posts static text without a chronometer or a timeout', async () => {
-    const { android } = await showCountdown({ chronometer: null, expiresAt: null });
+    const { android } = await showCountdown({
+      chronometer: null,
+      expiresAt: null,
+    });
 
     expect(android).not.toHaveProperty('showChronometer');
     expect(android).not.toHaveProperty('timeoutAfter');
@@ -75,19 +84,30 @@ describe('setActionHandler', () => {
     const [handleEvent] = notifee[methodName].mock.lastCall;
     await handleEvent({
       type,
-      detail: { notification: await showCountdown(), pressAction: { id: 'pauseFocusSession' } },
+      detail: {
+        notification: await showCountdown(),
+        pressAction: { id: 'pauseFocusSession' },
+      },
     });
     return handleAction;
   };
 
-  it.each(['onForegroundEvent', 'onBackgroundEvent'])('receives an action from %s', async methodName => {
-    const handleAction = await emitEvent(methodName, EventType.ACTION_PRESS);
+  it.each(['onForegroundEvent', 'onBackgroundEvent'])(
+    'receives an action from %s',
+    async methodName => {
+      const handleAction = await emitEvent(methodName, EventType.ACTION_PRESS);
 
-    expect(handleAction).toHaveBeenCalledWith('pauseFocusSession', { sessionId: 'open' });
-  });
+      expect(handleAction).toHaveBeenCalledWith('pauseFocusSession', {
+        sessionId: 'open',
+      });
+    },
+  );
 
   it('ignores other events', async () => {
-    const handleAction = await emitEvent('onBackgroundEvent', EventType.DELIVERED);
+    const handleAction = await emitEvent(
+      'onBackgroundEvent',
+      EventType.DELIVERED,
+    );
 
     expect(handleAction).not.toHaveBeenCalled();
   });

@@ -24,7 +24,9 @@ const FocusSettingsScreen = () => {
   const { discardDialog, closeScreen } = useDiscardGuard(formState.isDirty);
 
   const handleSave = handleSubmit(async values => {
-    const { isSuccess } = await updateSettings({ focus: { ...focusSettings, ...values } });
+    const { isSuccess } = await updateSettings({
+      focus: { ...focusSettings, ...values },
+    });
     if (isSuccess) {
       closeScreen();
     }
@@ -32,7 +34,12 @@ const FocusSettingsScreen = () => {
 
   const header = (
     <DetailHeader title={t('focusSettings.title')}>
-      <Button size="small" title={t('common.save')} disabled={!formState.isValid} onPress={handleSave} />
+      <Button
+        size="small"
+        title={t('common.save')}
+        disabled={!formState.isValid}
+        onPress={handleSave}
+      />
     </DetailHeader>
   );
 
@@ -49,11 +56,24 @@ const FocusSettingsScreen = () => {
           <StepperField control={control} name="dailyGoal" unit="sessions" />
         </Card>
       </Section>
-      <Section title={t('focusSettings.durationsSection')} footnote={t('focusSettings.durationsFootnote')}>
+      <Section
+        title={t('focusSettings.durationsSection')}
+        footnote={t('focusSettings.durationsFootnote')}
+      >
         <Card className="gap-3">
-          <StepperField control={control} name="focusMin" unit="minutes" step={5} />
+          <StepperField
+            control={control}
+            name="focusMin"
+            unit="minutes"
+            step={5}
+          />
           <StepperField control={control} name="shortMin" unit="minutes" />
-          <StepperField control={control} name="longMin" unit="minutes" step={5} />
+          <StepperField
+            control={control}
+            name="longMin"
+            unit="minutes"
+            step={5}
+          />
           <StepperField control={control} name="longEvery" unit="sessions" />
         </Card>
       </Section>

@@ -1,10 +1,15 @@
 import { z } from 'zod';
-import { FOCUS_SETTING_RANGES, MAX_GOAL_LABEL_LENGTH } from '../../domain/focusSettings';
+import {
+  FOCUS_SETTING_RANGES,
+  MAX_GOAL_LABEL_LENGTH,
+} from '../../domain/focusSettings';
 import { countCodePoints } from '../../domain/text';
 import i18n from '../../localization/i18n';
 
 const mapIntegerSettings = getValue =>
-  Object.fromEntries(Object.keys(FOCUS_SETTING_RANGES).map(name => [name, getValue(name)]));
+  Object.fromEntries(
+    Object.keys(FOCUS_SETTING_RANGES).map(name => [name, getValue(name)]),
+  );
 
 const createIntegerSchema = name => {
   const { min, max } = FOCUS_SETTING_RANGES[name];

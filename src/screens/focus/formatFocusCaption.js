@@ -2,7 +2,11 @@ import { isGoalReached } from '../../domain/focusPhases';
 import i18n from '../../localization/i18n';
 
 /** @param {FocusDay} focusDay */
-export const formatFocusCaption = ({ completedCount, focusSession, settings }) => {
+export const formatFocusCaption = ({
+  completedCount,
+  focusSession,
+  settings,
+}) => {
   const goal = settings.focus.dailyGoal;
   const isFocusPhase = focusSession?.phase === 'focus';
 

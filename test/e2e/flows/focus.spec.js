@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 import { getButton, openApp, openTab, test } from '../support/fixtures';
 
-test('completes a focus session across a reload, and ends the next with a hold', async ({ page }) => {
+test('completes a focus session across a reload, and ends the next with a hold', async ({
+  page,
+}) => {
   await openApp(page, 'scenario=empty');
   await openTab(page, 'Focus');
   await getButton(page, 'Start focus').click();

@@ -1,5 +1,11 @@
 import { expect } from '@playwright/test';
-import { advanceClock, getButton, getControl, openApp, test } from '../support/fixtures';
+import {
+  advanceClock,
+  getButton,
+  getControl,
+  openApp,
+  test,
+} from '../support/fixtures';
 
 test('keeps a moment, a paused timer and its note across a reload', async ({
   page,

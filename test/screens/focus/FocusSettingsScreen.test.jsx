@@ -25,7 +25,9 @@ describe('FocusSettingsScreen', () => {
 
     await typeText('Focus session', '91');
 
-    expect(screen.getByText('Enter a whole number from 5 to 90.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Enter a whole number from 5 to 90.'),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
@@ -37,7 +39,9 @@ describe('FocusSettingsScreen', () => {
 
     await pressButton(`${direction} Focus session`);
 
-    expect(screen.getByLabelText('Focus session')).toHaveDisplayValue(expectedValue);
+    expect(screen.getByLabelText('Focus session')).toHaveDisplayValue(
+      expectedValue,
+    );
   });
 
   it('asks before discarding a change', async () => {

@@ -5,11 +5,15 @@ import { renderFocusTab } from '../../support/renderFocusTab';
 const INEXACT_STATE = { permissionStatus: 'granted', allowsExactAlarms: false };
 
 const renderWithNotifierState = state =>
-  renderFocusTab({ configureServices: ({ notifier }) => Object.assign(notifier.state, state) });
+  renderFocusTab({
+    configureServices: ({ notifier }) => Object.assign(notifier.state, state),
+  });
 
 describe('NotificationNotice', () => {
   it('requests an undetermined permission', async () => {
-    const { services } = await renderWithNotifierState({ permissionStatus: 'undetermined' });
+    const { services } = await renderWithNotifierState({
+      permissionStatus: 'undetermined',
+    });
 
     await pressButton('Allow notifications');
 
@@ -18,7 +22,9 @@ describe('NotificationNotice', () => {
   });
 
   it('opens the system settings for a denied permission', async () => {
-    const { services } = await renderWithNotifierState({ permissionStatus: 'denied' });
+    const { services } = await renderWithNotifierState({
+      permissionStatus: 'denied',
+    });
 
     await pressButton('Open Settings');
 
@@ -34,7 +40,8 @@ describe('NotificationNotice', () => {
   });
 
   it('is removed on foreground after exact alarms are allowed', async () => {
-    const { services, enterForeground } = await renderWithNotifierState(INEXACT_STATE);
+    const { services, enterForeground } =
+      await renderWithNotifierState(INEXACT_STATE);
 
     services.notifier.state.allowsExactAlarms = true;
     await enterForeground();

@@ -21,7 +21,15 @@ const MAX_FONT_SCALE = 1.25;
  * The ring animates from the `remainingMs` that it was mounted with and never
  * reads the clock. Changing `ringKey` remounts it with the current value.
  */
-const Dial = ({ title, detail, color, durationMs, remainingMs, isPlaying, ringKey }) => {
+const Dial = ({
+  title,
+  detail,
+  color,
+  durationMs,
+  remainingMs,
+  isPlaying,
+  ringKey,
+}) => {
   const { t } = useTranslation();
   const { colors, getAccent } = useTheme();
   const size = useDialSize();
@@ -31,7 +39,8 @@ const Dial = ({ title, detail, color, durationMs, remainingMs, isPlaying, ringKe
   const ringWidth = Math.round(size * RING_WIDTH_RATIO);
   const durationSec = durationMs / SECOND_MS;
   const digits = formatTimerDigits(remainingMs);
-  const fontSize = size * (remainingMs < HOUR_MS ? DIGITS_RATIO : DIGITS_WITH_HOURS_RATIO);
+  const fontSize =
+    size * (remainingMs < HOUR_MS ? DIGITS_RATIO : DIGITS_WITH_HOURS_RATIO);
 
   return (
     <View

@@ -17,7 +17,8 @@ import { floorToMinute } from '../../../domain/durations';
 import GoalSegments from './GoalSegments';
 
 const GoalCard = ({ focusDay }) => {
-  const { completedCount, date, focusPhases, focusSession, settings } = focusDay;
+  const { completedCount, date, focusPhases, focusSession, settings } =
+    focusDay;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { days, now } = useDaySlices({
@@ -32,19 +33,29 @@ const GoalCard = ({ focusDay }) => {
   const totalMs = floorToMinute(getTotalMs(days[0].slices));
 
   return (
-    <Card className="gap-3" style={isReached && { backgroundColor: colors.primaryContainer }}>
+    <Card
+      className="gap-3"
+      style={isReached && { backgroundColor: colors.primaryContainer }}
+    >
       <View className="flex-row items-center gap-3">
         <AppText variant="title" className="flex-1">
           {goalLabel || t('focus.goal.defaultLabel')}
         </AppText>
         <AppText isTabular variant="label" tone="primary">
-          {t('focus.goal.count', { completed: completedCount, goal: dailyGoal })}
+          {t('focus.goal.count', {
+            completed: completedCount,
+            goal: dailyGoal,
+          })}
         </AppText>
       </View>
       <GoalSegments
         dailyGoal={dailyGoal}
         completedCount={completedCount}
-        phaseProgress={focusSession?.phase === 'focus' ? getPhaseProgress(focusSession, now) : 0}
+        phaseProgress={
+          focusSession?.phase === 'focus'
+            ? getPhaseProgress(focusSession, now)
+            : 0
+        }
       />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <AppText variant="caption" tone={isReached ? 'secondary' : 'muted'}>

@@ -26,7 +26,13 @@ const ExpandingRing = ({ delayMs }) => {
   }, [delayMs, progress]);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, animatedStyle]}>
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        { pointerEvents: 'none' },
+        animatedStyle,
+      ]}
+    >
       <View className="flex-1 rounded-full border-[3px] border-primary" />
     </Animated.View>
   );
@@ -43,7 +49,9 @@ const GoalCelebration = () => {
     haptics.playSuccess();
   }, [haptics]);
 
-  return RING_DELAYS_MS.map(delayMs => <ExpandingRing key={delayMs} delayMs={delayMs} />);
+  return RING_DELAYS_MS.map(delayMs => (
+    <ExpandingRing key={delayMs} delayMs={delayMs} />
+  ));
 };
 
 export default GoalCelebration;

@@ -22,8 +22,14 @@ const GoalSegments = ({ dailyGoal, completedCount, phaseProgress }) => {
       className={`flex-row ${dailyGoal > MAX_WIDE_SEGMENT_COUNT ? 'gap-[3px]' : 'gap-1.5'}`}
     >
       {range(dailyGoal).map(index => (
-        <View key={index} className="h-2.5 flex-1 overflow-hidden rounded-full bg-surfaceVariant">
-          <View className="h-full bg-primary" style={{ width: `${getFillPercentage(index)}%` }} />
+        <View
+          key={index}
+          className="h-2.5 flex-1 overflow-hidden rounded-full bg-surfaceVariant"
+        >
+          <View
+            className="h-full bg-primary"
+            style={{ width: `${getFillPercentage(index)}%` }}
+          />
         </View>
       ))}
     </View>

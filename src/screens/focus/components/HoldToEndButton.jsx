@@ -49,7 +49,9 @@ const HoldToEndButton = ({ style, onEnd }) => {
     <Touchable
       label={t('focus.controls.holdToEnd')}
       accessibilityHint={t('focus.controls.holdHint')}
-      accessibilityActions={[{ name: 'endSession', label: t('focus.controls.endAction') }]}
+      accessibilityActions={[
+        { name: 'endSession', label: t('focus.controls.endAction') },
+      ]}
       className="min-h-[54px] flex-row items-center justify-center gap-2 overflow-hidden rounded-full bg-surfaceVariant py-2"
       style={style}
       onAccessibilityAction={onEnd}
@@ -58,7 +60,11 @@ const HoldToEndButton = ({ style, onEnd }) => {
     >
       <Animated.View
         testID="hold-progress"
-        style={[StyleSheet.absoluteFill, { transformOrigin: 'left' }, fillStyle]}
+        style={[
+          StyleSheet.absoluteFill,
+          { transformOrigin: 'left' },
+          fillStyle,
+        ]}
       >
         <View className="flex-1 bg-error/30" />
       </Animated.View>

@@ -11,7 +11,9 @@ const IdleDial = ({ focusDay: { completedCount, settings } }) => {
   return (
     <Dial
       title={t(isReached ? 'focus.dial.goalReached' : 'focus.dial.ready')}
-      detail={t(isReached ? 'focus.dial.goalReachedDetail' : 'focus.dial.readyDetail')}
+      detail={t(
+        isReached ? 'focus.dial.goalReachedDetail' : 'focus.dial.readyDetail',
+      )}
       color={PHASE_COLORS.focus}
       durationMs={durationMs}
       remainingMs={durationMs}

@@ -22,14 +22,17 @@ const NotificationNotice = () => {
   const permission = usePermission('notifier');
   const { data: canScheduleExactAlarms } = useCanScheduleExactAlarmsQuery();
 
-  const isInexact = permission.status === 'granted' && canScheduleExactAlarms === false;
+  const isInexact =
+    permission.status === 'granted' && canScheduleExactAlarms === false;
   const status = isInexact ? 'inexact' : permission.status;
   if (!(status in NOTICE_ICONS)) {
     return null;
   }
 
   const handlePress = () =>
-    isInexact ? runWithErrorToast(notifier.openAlarmSettings) : permission.requestAccess();
+    isInexact
+      ? runWithErrorToast(notifier.openAlarmSettings)
+      : permission.requestAccess();
 
   return (
     <Notice
@@ -37,7 +40,12 @@ const NotificationNotice = () => {
       title={t(`focus.alerts.${status}.title`)}
       message={t(`focus.alerts.${status}.message`)}
     >
-      <Button size="small" variant="secondary" title={t(`focus.alerts.${status}.action`)} onPress={handlePress} />
+      <Button
+        size="small"
+        variant="secondary"
+        title={t(`focus.alerts.${status}.action`)}
+        onPress={handlePress}
+      />
     </Notice>
   );
 };

@@ -15,7 +15,8 @@ const StepperField = ({ control, name, unit, step = 1 }) => {
   const label = t(`focusSettings.fields.${name}`);
   const value = Number(field.value) || 0;
 
-  const setValue = nextValue => field.onChange(String(Math.min(max, Math.max(min, nextValue))));
+  const setValue = nextValue =>
+    field.onChange(String(Math.min(max, Math.max(min, nextValue))));
 
   return (
     <FormTextField
