@@ -14,23 +14,4 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-[
-  common,
-  today,
-  groups,
-  calendar,
-  focus,
-  history,
-  photos,
-  backup,
-  settings,
-  insights,
-  purchase,
-  weather,
-  compare,
-  watch,
-].forEach(strings =>
-  i18n.addResourceBundle('en', 'translation', strings, true),
-);
-
 export default i18n;
