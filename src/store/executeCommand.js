@@ -1,16 +1,10 @@
 import { completeExpiredTimers } from '../commands/completeExpiredTimers';
+import { readChangeCount } from '../database/readChangeCount';
 import { invalidateDatabaseQueries } from './databaseApi';
 import { reconcileEffects } from './reconcileEffects';
 import { runInBackground } from './runInBackground';
 import { runInTransaction } from './runInTransaction';
 import { updateSettings } from './settingsSlice';
-
-const readChangeCount = async transaction => {
-  const [{ changeCount }] = await transaction.execute(
-    'SELECT total_changes() AS changeCount',
-  );
-  return changeCount;
-};
 
 const recordChangeSinceBackup =
   () =>

@@ -5,6 +5,7 @@ import {
 } from '../backup/exportFiles';
 import { verifyBackup } from '../backup/verifyBackup';
 import { writeBackup } from '../backup/writeBackup';
+import { readChangeCount } from '../database/readChangeCount';
 import { AppError } from '../domain/AppError';
 import { getBackedUpSettings } from '../domain/backupReminder';
 import { assertNewPassphrase } from '../domain/passphrase';
@@ -26,17 +27,27 @@ const rethrowAsUnverified = error => {
 
 /**
  * Writes a backup to a temporary file, and reads it back as an import would.
- * Resolves to `{ file, byteCount, manifest, skippedPhotoCount }`.
+ * Resolves to `{ file, byteCount, manifest, skippedPhotoCount, changeCount }`.
  */
 export const createBackupFile =
   ({ passphrase, reportProgress }) =>
   async (dispatch, _getState, services) => {
+    let changeCount;
+    const runSnapshot = callback =>
+      dispatch(
+        runInTransaction(async context => {
+          const result = await callback(context);
+          changeCount = await readChangeCount(context.transaction);
+          return result;
+        }),
+      );
+
     const writeAndVerify = async () => {
       const file = await prepareExportFile(services, BACKUP_FILE_TYPE);
       const options = { path: file.path, passphrase, reportProgress };
       const { skippedPhotoCount } = await writeBackup(services, {
         ...options,
-        runInTransaction: callback => dispatch(runInTransaction(callback)),
+        runInTransaction: runSnapshot,
       });
       const { archive, manifest } = await verifyBackup(services, options).catch(
         rethrowAsUnverified,
@@ -46,6 +57,7 @@ export const createBackupFile =
         byteCount: archive.byteCount,
         manifest,
         skippedPhotoCount,
+        changeCount,
       };
     };
 
@@ -60,11 +72,20 @@ export const createBackupFile =
 
 /** Offers the result of `createBackupFile`. Resolves to whether it was saved. */
 export const saveBackupFile =
-  ({ file, manifest }) =>
+  ({ file, manifest, changeCount }) =>
   async (dispatch, _getState, services) => {
     const isSaved = await saveExportFile(services, file);
     if (isSaved) {
-      dispatch(updateSettings(getBackedUpSettings(manifest.createdAt)));
+      // The watch or a notification action can write while the dialog is open.
+      const currentCount =
+        await services.database.runTransaction(readChangeCount);
+      dispatch(
+        updateSettings({
+          ...getBackedUpSettings(manifest.createdAt),
+          firstChangeSinceBackupAt:
+            currentCount > changeCount ? manifest.createdAt : null,
+        }),
+      );
     }
     return isSaved;
   };
