@@ -1,35 +1,35 @@
-import { logMoment } from '../../src/commands/entryCommands';
-import { createBackupFile, saveBackupFile } from '../../src/store/exportBackup';
-import { createBackupContext, PASSPHRASE } from '../support/backupActions';
-import { BASIC_CATALOG, parseTime } from '../support/builders';
+import { saveBackupFile } from '../../src/store/exportBackup';
+import { parseTime } from '../support/builders';
+import { createTestContext } from '../support/createTestContext';
 
-let app;
-let backup;
+const BACKUP = {
+  file: { path: '/backup', fileName: 'backup.zip.age' },
+  manifest: { createdAt: parseTime('14:00') },
+};
 
-beforeEach(async () => {
-  app = await createBackupContext({
-    records: BASIC_CATALOG,
+/** Resolves to the settings after the save dialog has closed. */
+const offerBackup = async ({ isSaveCancelled }) => {
+  const { services, dispatchAction, getState } = await createTestContext({
     settings: { firstChangeSinceBackupAt: parseTime('09:00') },
   });
-  backup = await app.dispatchAction(
-    createBackupFile({ passphrase: PASSPHRASE, reportProgress: () => {} }),
-  );
-});
+  await services.fileSystem.writeFile(BACKUP.file.path, new Uint8Array(1));
+  services.documentPicker.state.isSaveCancelled = isSaveCancelled;
+  await dispatchAction(saveBackupFile(BACKUP));
+  return getState().settings;
+};
 
 describe('saveBackupFile', () => {
-  it('clears the reminder when the file holds every change', async () => {
-    await app.dispatchAction(saveBackupFile(backup));
-
-    expect(app.getState().settings.firstChangeSinceBackupAt).toBeNull();
+  it('records a backup that was saved', async () => {
+    expect(await offerBackup({ isSaveCancelled: false })).toMatchObject({
+      lastBackupAt: parseTime('14:00'),
+      firstChangeSinceBackupAt: null,
+    });
   });
 
-  it('restarts the reminder for a change made after the snapshot', async () => {
-    await app.runCommand(logMoment, { activityId: 'coffee' });
-
-    await app.dispatchAction(saveBackupFile(backup));
-
-    expect(app.getState().settings.firstChangeSinceBackupAt).toBe(
-      parseTime('14:30'),
-    );
+  it('records no backup when the dialog is cancelled', async () => {
+    expect(await offerBackup({ isSaveCancelled: true })).toMatchObject({
+      lastBackupAt: null,
+      firstChangeSinceBackupAt: parseTime('09:00'),
+    });
   });
 });
