@@ -12,7 +12,7 @@ const ENTERING = FadeIn.duration(FADE_DURATION_MS);
 const EXITING = FadeOut.duration(FADE_DURATION_MS);
 
 /**
- * Draws `children` above the whole app on a dimmed backdrop while mounted.
+ * Draws `children` above the navigator on a dimmed backdrop while mounted.
  * `onClose` receives a backdrop tap, Android back and the VoiceOver escape
  * gesture. `children` render in a portal, outside the caller's own contexts.
  */
