@@ -101,13 +101,11 @@ describe('publishWatchSnapshot', () => {
   });
 
   describe('without the watch app', () => {
-    const configureServices = ({ watchConnection }) => {
-      watchConnection.state.isWatchAppInstalled = false;
-    };
+    const serviceStates = { watchConnection: { isWatchAppInstalled: false } };
 
     it('publishes nothing', async () => {
       const { connectionState } = await createWatchTestContext({
-        configureServices,
+        serviceStates,
       });
 
       expect(connectionState.snapshot).toBeNull();
@@ -115,7 +113,7 @@ describe('publishWatchSnapshot', () => {
 
     it('publishes when the watch app is installed', async () => {
       const { connectionState, runStep } = await createWatchTestContext({
-        configureServices,
+        serviceStates,
       });
 
       connectionState.isWatchAppInstalled = true;

@@ -158,14 +158,9 @@ describe('reconcileLiveActivity', () => {
   });
 
   it('shows nothing when Live Activities are turned off', async () => {
-    const configureServices = ({ liveActivity }) => {
-      liveActivity.state.isEnabled = false;
-    };
+    const serviceStates = { liveActivity: { isEnabled: false } };
 
-    const { services } = await createContextWithSession(
-      {},
-      { configureServices },
-    );
+    const { services } = await createContextWithSession({}, { serviceStates });
 
     expect(services.liveActivity.state.content).toBeNull();
   });

@@ -26,9 +26,7 @@ const launchApp = async ({
     now: '09:15',
     settings,
     records: { focusSessions: [session] },
-    configureServices: services => {
-      services.notifier.state.permissionStatus = permissionStatus;
-    },
+    serviceStates: { notifier: { permissionStatus } },
   });
   return { ...testContext, notifier: testContext.services.notifier };
 };

@@ -18,6 +18,7 @@ export const createTestServices = async ({
   timeZone,
   settings,
   records,
+  serviceStates = {},
   configureServices,
 }) => {
   jest.useFakeTimers({
@@ -26,6 +27,9 @@ export const createTestServices = async ({
   });
   const services = createFakeServices(timeZone);
   await seedStorage(services.storage, { settings, records });
+  for (const [serviceName, state] of Object.entries(serviceStates)) {
+    Object.assign(services[serviceName].state, state);
+  }
   await configureServices?.(services);
   return services;
 };
@@ -92,6 +96,7 @@ export const runAndFlush = async callback => {
  * @param {string} [options.timeZone]
  * @param {object} [options.settings]
  * @param {object} [options.records] Arrays by type, as `seedStorage` takes them.
+ * @param {object} [options.serviceStates] Overrides of each fake's `state`, by service name.
  * @param {(services: object) => void} [options.configureServices] Runs before launch.
  */
 export const createTestContext = async (options = {}) => {

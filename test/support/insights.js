@@ -48,18 +48,13 @@ export const openInsights = async ({
   serviceStates,
   ...options
 } = {}) => {
-  const states = { purchaseStore: { ownership: 'owned' }, ...serviceStates };
   const testContext = await renderApp({
     records: CHART_RECORDS,
     settings: {
       chartPrefs: metricIds.map(metric => ({ metric, visible: true })),
       ...settings,
     },
-    configureServices: services => {
-      for (const [serviceName, state] of Object.entries(states)) {
-        Object.assign(services[serviceName].state, state);
-      }
-    },
+    serviceStates: { purchaseStore: { ownership: 'owned' }, ...serviceStates },
     ...options,
   });
   await openTab('Insights');

@@ -2,17 +2,10 @@ import { createTestContext, flushPromises } from './createTestContext';
 
 export const BUY_LABEL = 'Buy Pro for €14.99';
 
-/** Returns the options that launch the app with this state of the fake store. */
-export const buildStoreOptions = storeState => ({
-  configureServices: ({ purchaseStore }) => {
-    Object.assign(purchaseStore.state, storeState);
-  },
-});
-
 export const createPurchaseTestContext = async initialStoreState => {
-  const testContext = await createTestContext(
-    buildStoreOptions(initialStoreState),
-  );
+  const testContext = await createTestContext({
+    serviceStates: { purchaseStore: initialStoreState },
+  });
   const storeState = testContext.services.purchaseStore.state;
 
   return {

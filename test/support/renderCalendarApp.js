@@ -14,11 +14,11 @@ export const renderCalendarApp = ({
   renderApp({
     records,
     settings: { calendarIds: ['work'], ...settings },
-    configureServices: ({ calendarSource }) => {
-      Object.assign(calendarSource.state, {
+    serviceStates: {
+      calendarSource: {
         permissionStatus: 'granted',
         events: [buildCalendarEvent()],
         ...calendarState,
-      });
+      },
     },
   });

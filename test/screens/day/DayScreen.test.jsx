@@ -94,10 +94,7 @@ describe('the label of an entry', () => {
   it('follows the device’s 12-hour clock', async () => {
     await renderDayView(
       { entries: [buildMoment({ start: '13:05' })] },
-      {
-        configureServices: ({ locale }) =>
-          Object.assign(locale.state, { uses24HourClock: false }),
-      },
+      { serviceStates: { locale: { uses24HourClock: false } } },
     );
 
     expect(screen.getByLabelText('Coffee, 1:05 PM')).toBeOnTheScreen();

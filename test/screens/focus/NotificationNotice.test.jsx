@@ -5,9 +5,7 @@ import { renderFocusTab } from '../../support/renderFocusTab';
 const INEXACT_STATE = { permissionStatus: 'granted', allowsExactAlarms: false };
 
 const renderWithNotifierState = state =>
-  renderFocusTab({
-    configureServices: ({ notifier }) => Object.assign(notifier.state, state),
-  });
+  renderFocusTab({ serviceStates: { notifier: state } });
 
 describe('NotificationNotice', () => {
   it('requests an undetermined permission', async () => {

@@ -94,8 +94,7 @@ describe('the month calendar', () => {
     'orders weekdays for firstDayOfWeek %i as %s',
     async (firstDayOfWeek, expectedInitials) => {
       await renderHistory([], {
-        configureServices: ({ locale }) =>
-          Object.assign(locale.state, { firstDayOfWeek }),
+        serviceStates: { locale: { firstDayOfWeek } },
       });
 
       const initials = screen.getAllByText(/^[MTWFS]$/, {
@@ -118,8 +117,7 @@ describe('the rings', () => {
     async ({ firstDayOfWeek, columnIndex, centerY }) => {
       await renderHistory([], {
         now: '2027-01-10T12:00',
-        configureServices: ({ locale }) =>
-          Object.assign(locale.state, { firstDayOfWeek }),
+        serviceStates: { locale: { firstDayOfWeek } },
       });
 
       const columns = screen.getAllByTestId('ring-column', {

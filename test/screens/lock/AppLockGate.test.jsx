@@ -10,9 +10,7 @@ import {
 const renderLockedApp = outcome =>
   renderApp({
     settings: { isAppLockEnabled: true },
-    configureServices: ({ deviceSecurity }) => {
-      deviceSecurity.state.outcome = outcome;
-    },
+    serviceStates: { deviceSecurity: { outcome } },
   });
 
 const queryTodayHeading = () =>

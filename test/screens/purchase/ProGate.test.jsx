@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SLOW_STORE_DELAY_MS } from '../../fakes/fakePurchaseStore';
 import { dragOnChart, getChart, layOutPlots } from '../../support/insights';
-import { buildStoreOptions, BUY_LABEL } from '../../support/purchase';
+import { BUY_LABEL } from '../../support/purchase';
 import {
   openTab,
   pressButton,
@@ -10,7 +10,9 @@ import {
 } from '../../support/renderApp';
 
 const openInsightsTab = async initialStoreState => {
-  const testContext = await renderApp(buildStoreOptions(initialStoreState));
+  const testContext = await renderApp({
+    serviceStates: { purchaseStore: initialStoreState },
+  });
   await openTab('Insights');
   return {
     ...testContext,

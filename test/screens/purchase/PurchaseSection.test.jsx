@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { buildStoreOptions, BUY_LABEL } from '../../support/purchase';
+import { BUY_LABEL } from '../../support/purchase';
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
 
 /** Resolves to the state of the fake store. */
 const openSettingsTab = async initialStoreState => {
-  const { services } = await renderApp(buildStoreOptions(initialStoreState));
+  const { services } = await renderApp({
+    serviceStates: { purchaseStore: initialStoreState },
+  });
   await openTab('Settings');
   return services.purchaseStore.state;
 };

@@ -9,8 +9,7 @@ import {
 
 const openWeatherSettings = async locationState => {
   const app = await renderApp({
-    configureServices: ({ locationSource }) =>
-      Object.assign(locationSource.state, locationState),
+    serviceStates: { locationSource: locationState },
   });
   await openTab('Settings');
   await pressButton('Weather');
