@@ -1,10 +1,9 @@
 import { scryptSync } from 'node:crypto';
 import exifr from 'exifr';
+import { addPhotosToForm } from '../support/addPhotosToForm';
 import { PASSPHRASE, readPortableData } from '../support/backupActions';
 import {
-  addPhotosToForm,
   chooseBackupFile,
-  expectAlert,
   openYourData,
   renderYourData,
   submitExportForm,
@@ -17,7 +16,7 @@ import {
 } from '../support/independentAge';
 import { BASELINE_JPEG, JPEG_WITH_LOCATION } from '../support/jpegFixtures';
 import { attachPhotos } from '../support/photoActions';
-import { pressButton, renderApp } from '../support/renderApp';
+import { expectAlert, pressButton, renderApp } from '../support/renderApp';
 
 const readMetadata = jpeg =>
   exifr.parse(jpeg, { gps: true, xmp: true, mergeOutput: false });

@@ -1,32 +1,19 @@
 import { createBackupCodec } from '../../src/backup/backupCodec';
 import { readJsonMember } from '../../src/backup/readMembers';
 import {
-  createBackupContext,
+  createBackupContextWithEntry,
   exportBackup,
   PASSPHRASE,
 } from '../support/backupActions';
 import {
-  BASIC_CATALOG,
   buildEntry,
   buildFocusSession,
   buildInterval,
   parseTime,
 } from '../support/builders';
+import { listPhotoPaths } from '../support/fileSystemActions';
 import { BASELINE_JPEG, PROGRESSIVE_JPEG } from '../support/jpegFixtures';
-import {
-  attachPhotos,
-  listPhotoPaths,
-  pickPhotos,
-} from '../support/photoActions';
-
-const createContext = records =>
-  createBackupContext({
-    records: {
-      ...BASIC_CATALOG,
-      entries: [buildEntry({ id: 'entry' })],
-      ...records,
-    },
-  });
+import { attachPhotos, pickPhotos } from '../support/photoActions';
 
 const exportMember = async (testContext, memberName) => {
   const { services } = testContext;
@@ -41,7 +28,10 @@ const exportMember = async (testContext, memberName) => {
 
 describe('the content of a backup', () => {
   it('has a manifest with the version, the time and the counts', async () => {
-    const manifest = await exportMember(await createContext(), 'manifest.json');
+    const manifest = await exportMember(
+      await createBackupContextWithEntry(),
+      'manifest.json',
+    );
 
     expect(manifest).toMatchObject({
       formatVersion: 1,
@@ -53,7 +43,10 @@ describe('the content of a backup', () => {
   });
 
   it('omits the settings that belong to one device', async () => {
-    const settings = await exportMember(await createContext(), 'settings.json');
+    const settings = await exportMember(
+      await createBackupContextWithEntry(),
+      'settings.json',
+    );
 
     expect(Object.keys(settings)).toEqual([
       'appearance',
@@ -67,7 +60,7 @@ describe('the content of a backup', () => {
 
   it('omits the device id', async () => {
     const [entry] = await exportMember(
-      await createContext(),
+      await createBackupContextWithEntry(),
       'records/entries/00001.json',
     );
 
@@ -75,7 +68,7 @@ describe('the content of a backup', () => {
   });
 
   it('stops a paused timer at the time of the export', async () => {
-    const testContext = await createContext({
+    const testContext = await createBackupContextWithEntry({
       entries: [
         buildEntry({
           end: null,
@@ -97,7 +90,7 @@ describe('the content of a backup', () => {
   });
 
   it('ends an open focus session at the time of the export', async () => {
-    const testContext = await createContext({
+    const testContext = await createBackupContextWithEntry({
       focusSessions: [buildFocusSession({ start: '14:20', end: null })],
     });
 
@@ -107,7 +100,7 @@ describe('the content of a backup', () => {
   });
 
   it('omits the photo of an unsaved form', async () => {
-    const testContext = await createContext();
+    const testContext = await createBackupContextWithEntry();
     await pickPhotos(testContext, [BASELINE_JPEG]);
 
     expect(
@@ -119,7 +112,7 @@ describe('the content of a backup', () => {
     ['missing', (files, path) => files.delete(path)],
     ['damaged', (files, path) => files.get(path).fill(0, 100, 200)],
   ])('skips and counts a %s photo', async (_name, changeFile) => {
-    const testContext = await createContext();
+    const testContext = await createBackupContextWithEntry();
     await attachPhotos(testContext, 'entry', [BASELINE_JPEG, PROGRESSIVE_JPEG]);
     changeFile(
       testContext.services.fileSystem.state.files,

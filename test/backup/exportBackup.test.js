@@ -1,33 +1,19 @@
 import {
-  createBackupContext,
+  createBackupContextWithEntry,
   exportBackup,
   verifyFile,
 } from '../support/backupActions';
+import { buildEntry, buildFocusSession } from '../support/builders';
 import {
-  BASIC_CATALOG,
-  buildEntry,
-  buildFocusSession,
-} from '../support/builders';
-import { BASELINE_JPEG } from '../support/jpegFixtures';
-import {
-  attachPhotos,
   failFileOperation,
   listTemporaryPaths,
-} from '../support/photoActions';
-
-const createContext = (records, options) =>
-  createBackupContext({
-    records: {
-      ...BASIC_CATALOG,
-      entries: [buildEntry({ id: 'entry' })],
-      ...records,
-    },
-    ...options,
-  });
+} from '../support/fileSystemActions';
+import { BASELINE_JPEG } from '../support/jpegFixtures';
+import { attachPhotos } from '../support/photoActions';
 
 describe('createBackupFile', () => {
   it('names the file after the local date', async () => {
-    const testContext = await createContext(
+    const testContext = await createBackupContextWithEntry(
       {},
       { now: '23:30', timeZone: 'Europe/Berlin' },
     );
@@ -38,7 +24,7 @@ describe('createBackupFile', () => {
   });
 
   it('leaves open timers running in the app', async () => {
-    const testContext = await createContext({
+    const testContext = await createBackupContextWithEntry({
       entries: [buildEntry({ end: null })],
       focusSessions: [
         buildFocusSession({
@@ -60,7 +46,7 @@ describe('createBackupFile', () => {
   });
 
   it('writes no plaintext to any file', async () => {
-    const testContext = await createContext();
+    const testContext = await createBackupContextWithEntry();
     await attachPhotos(testContext, 'entry', [BASELINE_JPEG]);
     const spies = ['writeFile', 'writeFileRange', 'appendFile'].map(name =>
       jest.spyOn(testContext.services.fileSystem, name),
@@ -84,7 +70,7 @@ describe('createBackupFile', () => {
   });
 
   it('accepts the same passphrase with differently composed accents', async () => {
-    const testContext = await createContext();
+    const testContext = await createBackupContextWithEntry();
     const { bytes } = await exportBackup(testContext, {
       passphrase: 'cafe\u0301 au lait',
     });
@@ -102,7 +88,7 @@ describe('createBackupFile', () => {
     'refuses the short passphrase %s',
     async passphrase => {
       await expect(
-        exportBackup(await createContext(), { passphrase }),
+        exportBackup(await createBackupContextWithEntry(), { passphrase }),
       ).rejects.toMatchObject({
         code: 'PASSPHRASE_TOO_SHORT',
       });
@@ -110,7 +96,7 @@ describe('createBackupFile', () => {
   );
 
   it('rejects a file that does not read back correctly', async () => {
-    const testContext = await createContext();
+    const testContext = await createBackupContextWithEntry();
     const { state } = testContext.services.fileSystem;
     state.beforeOperation = (methodName, path) =>
       methodName === 'getFileSize' && state.files.get(path).fill(0, 500, 520);
@@ -121,7 +107,7 @@ describe('createBackupFile', () => {
   });
 
   it('refuses 2 GiB of photos before it reads one', async () => {
-    const testContext = await createContext();
+    const testContext = await createBackupContextWithEntry();
     await attachPhotos(testContext, 'entry', [BASELINE_JPEG]);
     await testContext.runCommand(({ transaction }) =>
       transaction.execute('UPDATE photos SET byte_count = 2147483648'),
@@ -134,7 +120,7 @@ describe('createBackupFile', () => {
   });
 
   it('reports a disk that fills up during the export', async () => {
-    const testContext = await createContext();
+    const testContext = await createBackupContextWithEntry();
     failFileOperation(testContext, 'appendFile', 'write failed: ENOSPC');
 
     await expect(exportBackup(testContext)).rejects.toMatchObject({
@@ -143,7 +129,7 @@ describe('createBackupFile', () => {
   });
 
   it('deletes the partial file after a failure', async () => {
-    const testContext = await createContext();
+    const testContext = await createBackupContextWithEntry();
     failFileOperation(testContext, 'listFileNames');
 
     await expect(exportBackup(testContext)).rejects.toThrow('EIO');

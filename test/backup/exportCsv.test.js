@@ -9,7 +9,7 @@ import {
   buildMoment,
 } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
-import { listTemporaryPaths } from '../support/photoActions';
+import { listTemporaryPaths } from '../support/fileSystemActions';
 
 const createContext = records =>
   createTestContext({ records: { ...BASIC_CATALOG, ...records } });

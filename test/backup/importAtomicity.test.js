@@ -10,8 +10,9 @@ import {
   buildReflection,
 } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
+import { listPhotoPaths } from '../support/fileSystemActions';
 import { PROGRESSIVE_JPEG } from '../support/jpegFixtures';
-import { attachPhotos, listPhotoPaths } from '../support/photoActions';
+import { attachPhotos } from '../support/photoActions';
 
 // Longer than one block, so that the file is also read inside the transaction.
 const NEW_RECORDS = {

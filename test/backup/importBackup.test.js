@@ -22,13 +22,14 @@ import {
   parseTime,
 } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
+import { listPhotoPaths } from '../support/fileSystemActions';
 import { encryptIndependently } from '../support/independentAge';
 import {
   BASELINE_JPEG,
   JPEG_WITH_LOCATION,
   PROGRESSIVE_JPEG,
 } from '../support/jpegFixtures';
-import { attachPhotos, listPhotoPaths } from '../support/photoActions';
+import { attachPhotos } from '../support/photoActions';
 
 const importArchive = async (testContext, zipOptions) =>
   importFile(testContext, await buildBackupFile(testContext, zipOptions));

@@ -17,7 +17,7 @@ import {
   buildQuickAction,
   buildReflection,
 } from '../support/builders';
-import { listTemporaryPaths } from '../support/photoActions';
+import { listTemporaryPaths } from '../support/fileSystemActions';
 
 const HEADER_SIZE = 150;
 

@@ -1,11 +1,11 @@
 import { PHOTO_TABLE } from '../../src/database/photoRepository';
 import { createTestContext } from '../support/createTestContext';
-import { BASELINE_JPEG, JPEG_WITH_LOCATION } from '../support/jpegFixtures';
 import {
   listPhotoPaths,
   listTemporaryPaths,
-  pickPhotos,
-} from '../support/photoActions';
+} from '../support/fileSystemActions';
+import { BASELINE_JPEG, JPEG_WITH_LOCATION } from '../support/jpegFixtures';
+import { pickPhotos } from '../support/photoActions';
 
 const NOT_A_JPEG = Buffer.from('GIF89a');
 

@@ -3,14 +3,13 @@ import { PHOTO_TABLE } from '../../src/database/photoRepository';
 import { PHOTO_DIRECTORY } from '../fakes/fakeStorage';
 import { BASIC_CATALOG, buildEntry } from '../support/builders';
 import { createTestContext, flushPromises } from '../support/createTestContext';
-import { BASELINE_JPEG } from '../support/jpegFixtures';
 import {
-  attachPhotos,
   failFileOperation,
   listPhotoPaths,
   listTemporaryPaths,
-  pickPhotos,
-} from '../support/photoActions';
+} from '../support/fileSystemActions';
+import { BASELINE_JPEG } from '../support/jpegFixtures';
+import { attachPhotos, pickPhotos } from '../support/photoActions';
 
 const createContextWithPhoto = async () => {
   const testContext = await createTestContext({

@@ -8,6 +8,7 @@ import { readPhotoFile } from '../../src/photos/photoFiles';
 import { createBackupFile } from '../../src/store/exportBackup';
 import { importBackup } from '../../src/store/importBackup';
 import { runFileTask } from '../../src/store/runFileTask';
+import { BASIC_CATALOG, buildEntry } from './builders';
 import { createTestContext } from './createTestContext';
 
 export const PASSPHRASE = 'correct horse battery';
@@ -22,6 +23,17 @@ export const reduceScryptCost = ({ crypto }) => {
 
 export const createBackupContext = options =>
   createTestContext({ ...options, configureServices: reduceScryptCost });
+
+/** Stores BASIC_CATALOG and an entry with the id 'entry', unless `records` replaces them. */
+export const createBackupContextWithEntry = (records, options) =>
+  createBackupContext({
+    records: {
+      ...BASIC_CATALOG,
+      entries: [buildEntry({ id: 'entry' })],
+      ...records,
+    },
+    ...options,
+  });
 
 /** Resolves to the result of `createBackupFile`, with the file's `bytes`. */
 export const exportBackup = async (testContext, options) => {

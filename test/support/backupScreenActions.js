@@ -1,19 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { PASSPHRASE, reduceScryptCost, setPickedFile } from './backupActions';
 import { BASIC_CATALOG, buildEntry, buildMoment } from './builders';
 import {
   openTab,
   pressButton,
+  pressButtonWithoutWaiting,
   renderApp,
-  runStep,
   typeText,
 } from './renderApp';
-
-/** Does not await the handler, so that a test can inspect a suspended operation. */
-const startOperation = name =>
-  runStep(() => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
 
 export const openYourData = async () => {
   await openTab('Settings');
@@ -38,7 +31,7 @@ export const submitExportForm = async (
   await pressButton('Export a backup');
   await typeText('Passphrase', passphrase);
   await typeText('Repeat passphrase', confirmation);
-  await startOperation('Create backup');
+  await pressButtonWithoutWaiting('Create backup');
 };
 
 export const chooseBackupFile = async (testContext, bytes, properties) => {
@@ -50,12 +43,3 @@ export const unlockBackup = async (passphrase = PASSPHRASE) => {
   await typeText('Passphrase', passphrase);
   await pressButton('Unlock backup');
 };
-
-export const addPhotosToForm = async ({ services }, images) => {
-  services.imagePicker.state.images = images;
-  await pressButton('Add a photo');
-  await startOperation('Choose from library');
-};
-
-export const expectAlert = pattern =>
-  expect(screen.getByRole('alert')).toHaveTextContent(pattern);

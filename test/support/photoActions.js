@@ -4,19 +4,6 @@ import {
   upsertPhotos,
 } from '../../src/database/photoRepository';
 import { addPhotos } from '../../src/store/addPhotos';
-import { CACHE_DIRECTORY } from '../fakes/fakeFileSystem';
-import { PHOTO_DIRECTORY } from '../fakes/fakeStorage';
-
-const listPaths = ({ services }, directory) =>
-  [...services.fileSystem.state.files.keys()].filter(path =>
-    path.startsWith(directory),
-  );
-
-export const listPhotoPaths = testContext =>
-  listPaths(testContext, PHOTO_DIRECTORY);
-
-export const listTemporaryPaths = testContext =>
-  listPaths(testContext, CACHE_DIRECTORY);
 
 /** Inserts rows without files. Each of `photos` has an `id`, and can have an owner. */
 export const insertPhotoRows = ({ runCommand }, photos) => {
@@ -45,17 +32,4 @@ export const attachPhotos = async (testContext, entryId, images) => {
     await replaceEntryPhotos(transaction, entryId, photoIds);
   });
   return photoIds;
-};
-
-/** Makes every call of the file system's `failingMethodName` reject. */
-export const failFileOperation = (
-  { services },
-  failingMethodName,
-  message = 'EIO: input/output error',
-) => {
-  services.fileSystem.state.beforeOperation = methodName => {
-    if (methodName === failingMethodName) {
-      throw new Error(message);
-    }
-  };
 };

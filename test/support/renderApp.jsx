@@ -27,23 +27,37 @@ export const runStep = async callback => {
   return result;
 };
 
-/** Renders the real navigator. Takes and returns what `createTestContext` does. */
-export const renderApp = async (options = {}) => {
+/**
+ * Renders the real navigator, inside the component `wrapper` if there is one.
+ * The other options and the result are those of `createTestContext`.
+ */
+export const renderApp = async ({ wrapper, ...options } = {}) => {
   const services = {
     ...(await createTestServices(options)),
     dateTimePicker: createFakeDateTimePicker(),
   };
   const testContext = createContextForServices(services, runStep);
 
-  render(<App runtime={testContext.runtime} />);
+  render(<App runtime={testContext.runtime} />, { wrapper });
   await runStep(flushPromises);
   return testContext;
 };
+
+export const getButton = name => screen.getByRole('button', { name });
+
+export const expectAlert = message =>
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
 
 export const pressControl = (role, name) =>
   runStep(() => fireEvent.press(screen.getByRole(role, { name })));
 
 export const pressButton = name => pressControl('button', name);
+
+/** Does not await the handler, so that a test can inspect a suspended operation. */
+export const pressButtonWithoutWaiting = name =>
+  runStep(() => {
+    fireEvent.press(getButton(name));
+  });
 
 export const openTab = name => pressControl('tab', name);
 

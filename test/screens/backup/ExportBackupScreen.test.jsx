@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { PASSPHRASE } from '../../support/backupActions';
 import {
-  expectAlert,
   renderYourData,
   submitExportForm,
 } from '../../support/backupScreenActions';
-import { listTemporaryPaths } from '../../support/photoActions';
-import { pressButton, runStep } from '../../support/renderApp';
+import { listTemporaryPaths } from '../../support/fileSystemActions';
+import { expectAlert, pressButton, runStep } from '../../support/renderApp';
 
 /** Holds the export before its photos, and returns the function that resumes it. */
 const suspendExport = ({ services }) => {

@@ -6,14 +6,13 @@ import {
 } from '../../support/backupActions';
 import {
   chooseBackupFile,
-  expectAlert,
   renderYourData,
   unlockBackup,
 } from '../../support/backupScreenActions';
 import { buildFocusSession } from '../../support/builders';
+import { listTemporaryPaths } from '../../support/fileSystemActions';
 import { BASELINE_JPEG } from '../../support/jpegFixtures';
-import { listTemporaryPaths } from '../../support/photoActions';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { expectAlert, pressButton, renderApp } from '../../support/renderApp';
 
 const renderImportScreen = async () => {
   const testContext = await renderYourData();

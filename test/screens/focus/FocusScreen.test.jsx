@@ -6,10 +6,8 @@ import {
   buildRunningBreak,
   buildRunningSession,
 } from '../../support/focusBuilders';
-import { pressButton, pressControl } from '../../support/renderApp';
+import { getButton, pressButton, pressControl } from '../../support/renderApp';
 import { renderFocusTab } from '../../support/renderFocusTab';
-
-const getButton = name => screen.getByRole('button', { name });
 
 describe('the countdown', () => {
   it('starts with the planned duration and the time of the break', async () => {

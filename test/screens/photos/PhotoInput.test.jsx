@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { AppError } from '../../../src/domain/AppError';
 import { PHOTO_DIRECTORY } from '../../fakes/fakeStorage';
-import {
-  addPhotosToForm,
-  expectAlert,
-} from '../../support/backupScreenActions';
+import { addPhotosToForm } from '../../support/addPhotosToForm';
 import { BASIC_CATALOG } from '../../support/builders';
 import { BASELINE_JPEG, PROGRESSIVE_JPEG } from '../../support/jpegFixtures';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { expectAlert, pressButton, renderApp } from '../../support/renderApp';
 
 const renderEntrySheet = async () => {
   const testContext = await renderApp({ records: BASIC_CATALOG });

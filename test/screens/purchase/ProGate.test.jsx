@@ -3,6 +3,7 @@ import { SLOW_STORE_DELAY_MS } from '../../fakes/fakePurchaseStore';
 import { dragOnChart, getChart, layOutPlots } from '../../support/insights';
 import { BUY_LABEL } from '../../support/purchase';
 import {
+  getButton,
   openTab,
   pressButton,
   renderApp,
@@ -19,8 +20,6 @@ const openInsightsTab = async initialStoreState => {
     storeState: testContext.services.purchaseStore.state,
   };
 };
-
-const getButton = name => screen.getByRole('button', { name });
 
 describe('the locked preview', () => {
   it.each(['Focus time', 'Sleep'])('labels %s as an example', async title => {

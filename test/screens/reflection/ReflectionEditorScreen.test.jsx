@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addPhotosToForm } from '../../support/backupScreenActions';
+import { addPhotosToForm } from '../../support/addPhotosToForm';
 import { buildReflection } from '../../support/builders';
 import { BASELINE_JPEG } from '../../support/jpegFixtures';
 import { pressButton, typeText } from '../../support/renderApp';

@@ -1,41 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { loadWeather } from '../../../src/weather/loadWeather';
 import {
-  BASIC_CATALOG,
-  buildEntry,
-  buildInterval,
-  buildMoment,
-} from '../../support/builders';
-import {
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
-
-const RECORDS = { ...BASIC_CATALOG, entries: [buildEntry(), buildMoment()] };
-
-const renderSettings = async () => {
-  const app = await renderApp({ records: RECORDS });
-  await openTab('Settings');
-  return app;
-};
-
-const openYourData = async () => {
-  const app = await renderSettings();
-  await pressButton('Your data');
-  return app;
-};
+  openYourData,
+  renderYourData,
+} from '../../support/backupScreenActions';
+import { buildInterval } from '../../support/builders';
+import { pressButton, pressControl, renderApp } from '../../support/renderApp';
 
 describe('YourDataScreen', () => {
   it('counts the stored entries', async () => {
-    await openYourData();
+    await renderYourData();
 
     expect(screen.getByLabelText('2 entries')).toBeOnTheScreen();
   });
 
   it('lists the recipient of a weather request', async () => {
-    const app = await renderSettings();
+    const app = await renderApp();
     await app.dispatchAction((_dispatch, _getState, services) =>
       loadWeather(services, {
         lat: 1,
@@ -44,14 +24,14 @@ describe('YourDataScreen', () => {
       }),
     );
 
-    await pressButton('Your data');
+    await openYourData();
     await pressButton('1 weather request this week');
 
     expect(screen.getByText('api.open-meteo.com')).toBeOnTheScreen();
   });
 
   it('keeps names off the Lock Screen by default', async () => {
-    await openYourData();
+    await renderYourData();
 
     expect(
       screen.getByRole('switch', { name: 'Names on the Lock Screen' }),
@@ -65,7 +45,7 @@ describe('YourDataScreen', () => {
   ])(
     'after the outcome %s sets isAppLockEnabled to %s',
     async (outcome, expected) => {
-      const app = await openYourData();
+      const app = await renderYourData();
       app.services.deviceSecurity.state.outcome = outcome;
 
       await pressControl('switch', 'Lock the app');
@@ -75,7 +55,7 @@ describe('YourDataScreen', () => {
   );
 
   it('disables Erase until the warning is acknowledged', async () => {
-    await openYourData();
+    await renderYourData();
 
     await pressButton('Erase everything');
 
@@ -83,7 +63,7 @@ describe('YourDataScreen', () => {
   });
 
   it('returns to onboarding after erasing', async () => {
-    await openYourData();
+    await renderYourData();
 
     await pressButton('Erase everything');
     await pressControl('switch', 'I know this can’t be undone');

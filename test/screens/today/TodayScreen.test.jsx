@@ -8,9 +8,13 @@ import {
   buildQuickAction,
 } from '../../support/builders';
 import { buildRecords } from '../../support/buildRecords';
-import { pressButton, renderApp, runStep } from '../../support/renderApp';
+import {
+  getButton,
+  pressButton,
+  renderApp,
+  runStep,
+} from '../../support/renderApp';
 
-const getButton = name => screen.getByRole('button', { name });
 const getSummary = () => getButton('Open today’s timeline');
 
 describe('TodayScreen', () => {

@@ -1,32 +1,24 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import App from '../../../App';
 import { SECOND_MS } from '../../../src/domain/durations';
 import { buildEntry } from '../../support/builders';
 import { buildRecords } from '../../support/buildRecords';
-import {
-  createContextForServices,
-  createTestServices,
-  flushPromises,
-} from '../../support/createTestContext';
-import { pressButton, runStep } from '../../support/renderApp';
+import { pressButton, renderApp } from '../../support/renderApp';
 
 const listElements = () => screen.root.findAll(() => true);
 
 /** Renders Today until 09:45:13, with Deep work running since 09:00. */
 const renderProfiledApp = async () => {
-  const services = await createTestServices({
+  const handleRender = jest.fn();
+  const app = await renderApp({
     now: '09:45:12',
     records: buildRecords({ entries: [buildEntry({ end: null })] }),
+    wrapper: ({ children }) => (
+      <Profiler id="App" onRender={handleRender}>
+        {children}
+      </Profiler>
+    ),
   });
-  const app = createContextForServices(services, runStep);
-  const handleRender = jest.fn();
-  render(
-    <Profiler id="App" onRender={handleRender}>
-      <App runtime={app.runtime} />
-    </Profiler>,
-  );
-  await runStep(flushPromises);
   await app.advanceTime(SECOND_MS);
   handleRender.mockClear();
 
