@@ -21,7 +21,7 @@ import { expectAlert, pressButton, renderApp } from '../support/renderApp';
 const readMetadata = jpeg =>
   exifr.parse(jpeg, { gps: true, xmp: true, mergeOutput: false });
 
-// The real cost, but on this thread, so that the key is ready when a step ends.
+// Keeps the production cost. scryptSync returns the key before `runStep` resolves.
 const deriveKeysSynchronously = ({ crypto }) => {
   crypto.deriveScryptKey = async (password, salt, cost) =>
     scryptSync(password, salt, 32, { ...cost, maxmem: 2 ** 28 });

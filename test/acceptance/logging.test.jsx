@@ -6,11 +6,14 @@ import { pressButton, renderApp, typeText } from '../support/renderApp';
 
 describe('logging', () => {
   it('shows a tapped moment on the timeline at the current time', async () => {
-    const app = await renderApp({ now: '18:00', records: buildRecords() });
+    const testContext = await renderApp({
+      now: '18:00',
+      records: buildRecords(),
+    });
 
     await pressButton('Log Coffee');
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { activityId: 'coffee', startAt: parseTime('18:00') },
     ]);
     expect(
@@ -21,14 +24,14 @@ describe('logging', () => {
   });
 
   it('shows a timer that passed its limit while the app was closed as auto-stopped', async () => {
-    const app = await renderApp({
+    const testContext = await renderApp({
       now: '09:00',
       records: buildRecords({ autoStopMinutes: 30 }),
     });
     await pressButton('Start Deep work');
 
-    await app.relaunchApp('09:40');
-    const [entry] = await app.listEntries();
+    await testContext.relaunchApp('09:40');
+    const [entry] = await testContext.listEntries();
     await navigateFromToday('EntryDetail', { entryId: entry.id });
 
     expect(screen.getByText('Stopped automatically')).toBeOnTheScreen();

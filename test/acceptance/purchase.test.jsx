@@ -12,7 +12,7 @@ describe('given a free user who opens Insights', () => {
     await openTab('Insights');
   });
 
-  /** Only the store account outlives a reinstall. The records are seeded again. */
+  /** Erases storage and seeds the records again. The fake store keeps `ownership`. */
   const reinstallApp = async () => {
     const { runStep, runtime, services } = testContext;
     await runStep(runtime.closeStore);

@@ -81,7 +81,7 @@ describe('archiveGroup', () => {
     ]);
   });
 
-  it('lets a linked focus phase complete and log its entry', async () => {
+  it('does not prevent a linked focus phase from logging its entry', async () => {
     const testContext = await createTwoGroupContext({
       focusSessions: [LINKED_SESSION],
     });

@@ -21,8 +21,8 @@ describe('ErrorBoundary', () => {
   });
 
   it('renders the app again on retry', async () => {
-    const app = await renderFailingApp();
-    app.services.clock.getUtcOffsetMinutes = () => 0;
+    const testContext = await renderFailingApp();
+    testContext.services.clock.getUtcOffsetMinutes = () => 0;
 
     await pressButton('Try again');
 

@@ -8,10 +8,10 @@ const openSettingsRow = async name => {
 };
 
 const openScreenWithStorageState = async (openScreen, storageState) => {
-  const app = await renderApp({ records: BASIC_CATALOG });
-  Object.assign(app.services.storage.state, storageState);
+  const testContext = await renderApp({ records: BASIC_CATALOG });
+  Object.assign(testContext.services.storage.state, storageState);
   await openScreen();
-  return app;
+  return testContext;
 };
 
 describe.each([
@@ -37,8 +37,11 @@ describe.each([
   });
 
   it('loads on retry', async () => {
-    const app = await openScreenWithStorageState(openScreen, failureState);
-    app.services.storage.state.transactionError = null;
+    const testContext = await openScreenWithStorageState(
+      openScreen,
+      failureState,
+    );
+    testContext.services.storage.state.transactionError = null;
 
     await pressButton('Try again');
 

@@ -21,9 +21,9 @@ describe('ToastHost', () => {
   });
 
   it('hides a toast on navigation after the grace period', async () => {
-    const app = await renderApp();
+    const testContext = await renderApp();
     await showError();
-    await app.advanceTime(1500);
+    await testContext.advanceTime(1500);
 
     await openTab('Settings');
 

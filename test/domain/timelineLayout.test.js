@@ -50,7 +50,7 @@ describe('blocks', () => {
     ).toMatchObject({ laneIndex: 1, laneSpan: 2 });
   });
 
-  it('merges the shortest entries when the lanes run out', () => {
+  it('merges the shortest entries when maxLaneCount is exceeded', () => {
     const { blocks } = buildTimelineLayout(
       buildEntries('08:00-08:40', '08:10-08:45', '08:20-12:00', '08:30-11:00'),
     );

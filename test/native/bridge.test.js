@@ -21,7 +21,7 @@ const calls = readdirSync('src/services').flatMap(name =>
 );
 
 // React Native supplies the promise parameters itself.
-const toCall = (platform, { moduleName, methodName, parameterTypes }) => ({
+const buildCall = (platform, { moduleName, methodName, parameterTypes }) => ({
   platform,
   moduleName,
   methodName,
@@ -30,9 +30,9 @@ const toCall = (platform, { moduleName, methodName, parameterTypes }) => ({
 });
 
 const exportedCalls = [
-  ...listKotlinMethods().map(method => toCall('android', method)),
+  ...listKotlinMethods().map(method => buildCall('android', method)),
   ...objcMethods.map(method =>
-    toCall('ios', { ...method, methodName: method.selector.split(':')[0] }),
+    buildCall('ios', { ...method, methodName: method.selector.split(':')[0] }),
   ),
 ];
 

@@ -17,11 +17,11 @@ describe('TabNavigator', () => {
     ],
     ['keeps the scroll offset on a press of another tab', 'Settings', []],
   ])('%s', async (_title, tabName, expectedCalls) => {
-    const app = await renderApp();
+    const testContext = await renderApp();
     const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
 
     await openTab(tabName);
-    await app.advanceTime(20);
+    await testContext.advanceTime(20);
 
     expect(scrollTo.mock.calls).toEqual(expectedCalls);
   });

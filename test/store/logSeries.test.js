@@ -184,7 +184,7 @@ describe('hourly buckets', () => {
     expect(series.hoursLogged.slice(1, 5)).toEqual([HOUR_MS, null, HOUR_MS, 0]);
   });
 
-  it('puts both occurrences of a repeated hour in one bucket', async () => {
+  it('assigns both occurrences of a repeated hour to one bucket', async () => {
     const series = await readBerlinDay(
       '2026-10-25',
       '2026-10-25T01:00+02:00',

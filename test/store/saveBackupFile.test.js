@@ -8,7 +8,7 @@ const BACKUP = {
 };
 
 /** Resolves to the settings after the save dialog has closed. */
-const offerBackup = async ({ isSaveCancelled }) => {
+const runSaveDialog = async ({ isSaveCancelled }) => {
   const { services, dispatchAction, getState } = await createTestContext({
     settings: { firstChangeSinceBackupAt: parseTime('09:00') },
   });
@@ -20,14 +20,14 @@ const offerBackup = async ({ isSaveCancelled }) => {
 
 describe('saveBackupFile', () => {
   it('records a backup that was saved', async () => {
-    expect(await offerBackup({ isSaveCancelled: false })).toMatchObject({
+    expect(await runSaveDialog({ isSaveCancelled: false })).toMatchObject({
       lastBackupAt: parseTime('14:00'),
       firstChangeSinceBackupAt: null,
     });
   });
 
   it('records no backup when the dialog is cancelled', async () => {
-    expect(await offerBackup({ isSaveCancelled: true })).toMatchObject({
+    expect(await runSaveDialog({ isSaveCancelled: true })).toMatchObject({
       lastBackupAt: null,
       firstChangeSinceBackupAt: parseTime('09:00'),
     });

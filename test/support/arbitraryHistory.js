@@ -22,13 +22,13 @@ const ZONE_DATES = [
 // Half-hour steps make bounds coincide with midnights and transitions.
 const STEP_MS = 30 * MINUTE_MS;
 
-const arbitraryDuration = maxMs =>
+const createDurationArbitrary = maxMs =>
   fc.oneof(
     fc.integer({ min: 1, max: maxMs }),
     fc.integer({ min: 1, max: maxMs / STEP_MS }).map(count => count * STEP_MS),
   );
 
-/** `durationsMs` alternate between active time and pauses. None is a moment. */
+/** `durationsMs` alternates active time and pauses, and is empty for a moment. */
 const createEntry = ({ startAt, durationsMs, timeZone }, index) => {
   const bounds = [startAt];
   durationsMs.forEach(durationMs => bounds.push(bounds.at(-1) + durationMs));
@@ -47,15 +47,18 @@ const createEntry = ({ startAt, durationsMs, timeZone }, index) => {
   });
 };
 
-const arbitraryEntries = ({ timeZone, date }) =>
+const createEntriesArbitrary = ({ timeZone, date }) =>
   fc
     .array(
       fc.record({
-        startAt: arbitraryDuration(5 * DAY_MS).map(
+        startAt: createDurationArbitrary(5 * DAY_MS).map(
           offsetMs => Date.parse(date) - 3 * DAY_MS + offsetMs,
         ),
         durationsMs: fc.array(
-          fc.oneof(arbitraryDuration(2 * STEP_MS), arbitraryDuration(DAY_MS)),
+          fc.oneof(
+            createDurationArbitrary(2 * STEP_MS),
+            createDurationArbitrary(DAY_MS),
+          ),
           { maxLength: 5 },
         ),
         timeZone: fc.oneof(
@@ -74,5 +77,5 @@ const arbitraryEntries = ({ timeZone, date }) =>
 export const arbitraryHistory = fc
   .constantFrom(...ZONE_DATES)
   .chain(zoneDate =>
-    arbitraryEntries(zoneDate).map(entries => ({ ...zoneDate, entries })),
+    createEntriesArbitrary(zoneDate).map(entries => ({ ...zoneDate, entries })),
   );

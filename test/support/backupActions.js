@@ -58,7 +58,7 @@ export const setPickedFile = ({ services }, bytes, properties) => {
   };
 };
 
-/** Takes the import screen's steps up to its confirmation. */
+/** Picks and verifies `bytes`, as the import screen does before its confirmation. */
 export const verifyFile = async (
   testContext,
   bytes,

@@ -66,7 +66,7 @@ export const createContextForServices = (services, runStep) => {
     listFocusSessions: () => listRecords(FOCUS_SESSION_TABLE, 'start_at'),
     /** Sets the system clock without running timeouts. */
     setTime: time => jest.setSystemTime(parseTime(time)),
-    /** Lets time pass while the app is open. */
+    /** Advances the system clock, and runs the timeouts that become due. */
     advanceTime: durationMs =>
       runStep(() => jest.advanceTimersByTimeAsync(durationMs)),
     enterForeground: () => runStep(services.appState.state.enterForeground),

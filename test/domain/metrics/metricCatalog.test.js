@@ -31,7 +31,7 @@ it('adds a metric for each group, activity and number field', () => {
   ]);
 });
 
-it('leaves out archived groups, activities and fields', () => {
+it('omits archived groups, activities and fields', () => {
   const metricIds = listCustomMetricIds({
     groups: [buildGroup(), buildGroup({ id: 'archived', archivedAt: 1 })],
     activities: [buildActivity({ archivedAt: 1 })],

@@ -7,7 +7,7 @@ import {
 import { listTemporaryPaths } from '../../support/fileSystemActions';
 import { expectAlert, pressButton, runStep } from '../../support/renderApp';
 
-/** Holds the export before its photos, and returns the function that resumes it. */
+/** Suspends the export before its photos, and returns the function that resumes it. */
 const suspendExport = ({ services }) => {
   let resolveDelay;
   const delay = new Promise(resolve => {

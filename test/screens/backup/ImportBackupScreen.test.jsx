@@ -35,7 +35,7 @@ describe('ImportBackupScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('warns a device whose only records are focus sessions', async () => {
+  it('shows the warning when the only stored records are focus sessions', async () => {
     const testContext = await renderYourData({
       records: { focusSessions: [buildFocusSession()] },
     });
@@ -65,7 +65,7 @@ describe('ImportBackupScreen', () => {
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
 
-  it('deletes its copy of the file afterwards', async () => {
+  it('deletes its copy of the file after the import', async () => {
     const testContext = await renderImportScreen();
     await unlockValidBackup(testContext);
 
@@ -74,7 +74,7 @@ describe('ImportBackupScreen', () => {
     expect(listTemporaryPaths(testContext)).toEqual([]);
   });
 
-  it('accepts the right passphrase after a wrong one', async () => {
+  it('accepts the correct passphrase after a wrong one', async () => {
     const testContext = await renderImportScreen();
     await chooseBackupFile(testContext, await buildBackupFile(testContext));
     await unlockBackup('wrong horse battery');
@@ -103,10 +103,10 @@ describe('ImportBackupScreen', () => {
   });
 
   it.each([
-    ['foreign', {}, /isn’t an Hourgrove backup/],
-    ['oversized', { byteCount: 2 ** 31 }, /is over 2 GB/],
+    ['a file that is not a backup', {}, /isn’t an Hourgrove backup/],
+    ['a file of 2 GiB', { byteCount: 2 ** 31 }, /is over 2 GB/],
   ])(
-    'refuses a %s file before it asks for a passphrase',
+    'refuses %s before it asks for a passphrase',
     async (_name, properties, message) => {
       const testContext = await renderImportScreen();
       const dataBefore = await readPortableData(testContext);

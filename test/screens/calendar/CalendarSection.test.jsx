@@ -53,7 +53,7 @@ describe('CalendarSection', () => {
     expect(services.linking.state.settingsOpenCount).toBe(1);
   });
 
-  it('leads from the permission prompt through selection to the events', async () => {
+  it('shows the events after access is granted and a calendar is selected', async () => {
     await renderCalendarApp({
       permissionStatus: 'undetermined',
       settings: { calendarIds: [] },

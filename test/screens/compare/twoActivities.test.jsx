@@ -122,7 +122,7 @@ describe('Two activities without differences', () => {
     ).toBeOnTheScreen();
   });
 
-  it('asks for a second activity if there is one', async () => {
+  it('asks for a second activity if only one exists', async () => {
     await openTwoActivities([], {
       records: { groups: [buildGroup()], activities: [buildActivity()] },
     });

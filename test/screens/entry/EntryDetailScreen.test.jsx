@@ -22,12 +22,12 @@ const entryId = 'entry';
 
 const openEntry = async (properties, records) => {
   const entries = [buildEntry({ id: entryId, ...properties })];
-  const app = await renderApp({
+  const testContext = await renderApp({
     now: '18:00',
     records: buildRecords({ entries, ...records }),
   });
   await navigateFromToday('EntryDetail', { entryId });
-  return app;
+  return testContext;
 };
 
 const pickValue = async (buttonName, text) => {
@@ -35,9 +35,9 @@ const pickValue = async (buttonName, text) => {
   await pickDateOrTime(text);
 };
 
-const expectSavedEntry = async (app, expected) => {
+const expectSavedEntry = async (testContext, expected) => {
   await pressButton('Save');
-  expect(await app.listEntries()).toMatchObject([expected]);
+  expect(await testContext.listEntries()).toMatchObject([expected]);
 };
 
 describe('EntryDetailScreen', () => {
@@ -56,20 +56,20 @@ describe('EntryDetailScreen', () => {
   });
 
   it('gives picked times zero seconds', async () => {
-    const app = await openEntry({ start: '09:10:37', end: '16:00:12' });
+    const testContext = await openEntry({ start: '09:10:37', end: '16:00:12' });
 
     await pickValue('Start time', '09:00');
     await pickValue('End time', '17:00');
 
-    await expectSavedEntry(app, buildInterval('09:00', '17:00'));
+    await expectSavedEntry(testContext, buildInterval('09:00', '17:00'));
   });
 
   it('keeps the instant of a time that was not edited', async () => {
-    const app = await openEntry({ start: '09:10:37' });
+    const testContext = await openEntry({ start: '09:10:37' });
 
     await pickValue('End time', '11:00');
 
-    await expectSavedEntry(app, buildInterval('09:10:37', '11:00'));
+    await expectSavedEntry(testContext, buildInterval('09:10:37', '11:00'));
   });
 
   it('shows an error when the start moves past the end', async () => {
@@ -89,28 +89,28 @@ describe('EntryDetailScreen', () => {
       buildField({ max: 10 }),
       { ...WHERE_FIELD, options, archivedAt: 1 },
     ];
-    const app = await openEntry({ values }, { fields });
+    const testContext = await openEntry({ values }, { fields });
 
     await typeText('Note', 'Edited');
 
     expect(screen.getByRole('radio', { name: 'Train' })).toBeChecked();
-    await expectSavedEntry(app, { values, note: 'Edited' });
+    await expectSavedEntry(testContext, { values, note: 'Edited' });
   });
 
   it('deletes the entry after confirmation', async () => {
-    const app = await openEntry();
+    const testContext = await openEntry();
 
     await pressButton('Delete entry');
     await pressButton('Delete');
 
-    expect(await app.listEntries()).toEqual([]);
+    expect(await testContext.listEntries()).toEqual([]);
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
   it('reports an entry that was deleted elsewhere', async () => {
-    const app = await openEntry();
+    const testContext = await openEntry();
 
-    await app.runCommand(deleteEntry, { entryId });
+    await testContext.runCommand(deleteEntry, { entryId });
 
     expect(screen.getByText('This entry was deleted')).toBeOnTheScreen();
   });
@@ -118,30 +118,33 @@ describe('EntryDetailScreen', () => {
 
 describe('a running timer', () => {
   it('keeps running when its start moves back', async () => {
-    const app = await openEntry({ end: null });
+    const testContext = await openEntry({ end: null });
 
     await pickValue('Start date', '2027-01-13');
 
-    await expectSavedEntry(app, buildInterval('2027-01-13T09:00', null));
+    await expectSavedEntry(
+      testContext,
+      buildInterval('2027-01-13T09:00', null),
+    );
   });
 
   it('keeps a stop that happened while the form was open', async () => {
-    const app = await openEntry({ end: null });
+    const testContext = await openEntry({ end: null });
     await pickValue('Start time', '08:30');
     await typeText('Note', 'Thesis');
 
-    await app.runCommand(stopTimer, { entryId });
+    await testContext.runCommand(stopTimer, { entryId });
 
-    await expectSavedEntry(app, {
+    await expectSavedEntry(testContext, {
       ...buildInterval('08:30', '18:00'),
       note: 'Thesis',
     });
   });
 
   it('asks before discarding text that was typed before a stop', async () => {
-    const app = await openEntry({ end: null });
+    const testContext = await openEntry({ end: null });
     await typeText('Note', 'Thesis');
-    await app.runCommand(stopTimer, { entryId });
+    await testContext.runCommand(stopTimer, { entryId });
 
     await pressButton('Back');
 
@@ -151,7 +154,7 @@ describe('a running timer', () => {
 
 describe('a move to another group', () => {
   const chooseOtherGroup = async () => {
-    const app = await openEntry(
+    const testContext = await openEntry(
       { values: { amount: 240 } },
       {
         groups: [buildGroup(), buildGroup({ id: 'sport', name: 'Sport' })],
@@ -164,24 +167,24 @@ describe('a move to another group', () => {
     );
     await pressButton('Activity: Deep work');
     await pressControl('radio', 'Run');
-    return app;
+    return testContext;
   };
 
   it('lists the values that it would remove, and saves nothing', async () => {
-    const app = await chooseOtherGroup();
+    const testContext = await chooseOtherGroup();
 
-    await expectSavedEntry(app, { values: { amount: 240 } });
+    await expectSavedEntry(testContext, { values: { amount: 240 } });
 
     expect(screen.getByText(/Amount: 240 ml/)).toBeOnTheScreen();
   });
 
   it('removes the values after confirmation', async () => {
-    const app = await chooseOtherGroup();
+    const testContext = await chooseOtherGroup();
 
     await pressButton('Save');
     await pressButton('Remove and move');
 
-    const [{ activityId, values }] = await app.listEntries();
+    const [{ activityId, values }] = await testContext.listEntries();
     expect({ activityId, values }).toEqual({ activityId: 'run', values: {} });
   });
 

@@ -19,14 +19,14 @@ const openSheet = async ({
   now,
   ...records
 } = {}) => {
-  const app = await renderApp({ now, records: buildRecords(records) });
+  const testContext = await renderApp({ now, records: buildRecords(records) });
   await pressButton(buttonName);
-  return app;
+  return testContext;
 };
 
-const saveEntry = async app => {
+const saveEntry = async testContext => {
   await pressButton('Save');
-  return (await app.listEntries())[0];
+  return (await testContext.listEntries())[0];
 };
 
 const expectSaveBlocked = message => {
@@ -41,7 +41,7 @@ describe('EntrySheet', () => {
       kind: 'text',
       label: 'Beans',
     });
-    const app = await openSheet({
+    const testContext = await openSheet({
       fields: [buildField(), WHERE_FIELD, beansField],
     });
 
@@ -50,18 +50,18 @@ describe('EntrySheet', () => {
     await typeText('Beans', 'Kenya');
     await typeText('Note', 'Too hot');
 
-    expect(await saveEntry(app)).toMatchObject({
+    expect(await saveEntry(testContext)).toMatchObject({
       values: { amount: 2.7, where: 2, beans: 'Kenya' },
       note: 'Too hot',
     });
   });
 
   it('deletes the entry on Undo', async () => {
-    const app = await openSheet();
+    const testContext = await openSheet();
 
     await pressButton('Undo');
 
-    expect(await app.listEntries()).toEqual([]);
+    expect(await testContext.listEntries()).toEqual([]);
   });
 
   it('blocks Save while a required field is empty', async () => {
@@ -118,11 +118,11 @@ describe('EntrySheet', () => {
   });
 
   it('keeps the input and the stored entry when a write fails', async () => {
-    const app = await openSheet();
+    const testContext = await openSheet();
     await typeText('Note', 'Too hot');
-    app.services.storage.state.writeError = new Error('disk full');
+    testContext.services.storage.state.writeError = new Error('disk full');
 
-    const entry = await saveEntry(app);
+    const entry = await saveEntry(testContext);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/nothing was changed/i);
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Too hot');
@@ -132,20 +132,22 @@ describe('EntrySheet', () => {
 
 describe('Start a timer instead', () => {
   it('replaces the moment with a running timer', async () => {
-    const app = await openSheet({ buttonName: 'Log Deep work' });
+    const testContext = await openSheet({ buttonName: 'Log Deep work' });
 
     await pressButton('Start a timer instead');
 
-    expect(await app.listEntries()).toMatchObject([{ state: 'running' }]);
+    expect(await testContext.listEntries()).toMatchObject([
+      { state: 'running' },
+    ]);
   });
 
   it('keeps typed text', async () => {
-    const app = await openSheet({ buttonName: 'Log Deep work' });
+    const testContext = await openSheet({ buttonName: 'Log Deep work' });
     await typeText('Note', 'Thesis');
 
     await pressButton('Start a timer instead');
 
-    expect(await saveEntry(app)).toMatchObject({
+    expect(await saveEntry(testContext)).toMatchObject({
       state: 'running',
       note: 'Thesis',
     });
@@ -168,22 +170,26 @@ describe('Start a timer instead', () => {
 
 describe('time adjustment', () => {
   it('moves a moment back by a preset', async () => {
-    const app = await openSheet();
+    const testContext = await openSheet();
 
     await pressControl('radio', '15 min ago');
 
-    expect(await saveEntry(app)).toMatchObject(buildInterval('14:15', '14:15'));
+    expect(await saveEntry(testContext)).toMatchObject(
+      buildInterval('14:15', '14:15'),
+    );
   });
 
   it('moves the end of a stopped timer back by a preset', async () => {
-    const app = await openSheet({
+    const testContext = await openSheet({
       buttonName: 'Stop Deep work',
       entries: [buildEntry({ end: null })],
     });
 
     await pressControl('radio', '5 min ago');
 
-    expect(await saveEntry(app)).toMatchObject(buildInterval('09:00', '14:25'));
+    expect(await saveEntry(testContext)).toMatchObject(
+      buildInterval('09:00', '14:25'),
+    );
   });
 
   it.each([
@@ -192,12 +198,12 @@ describe('time adjustment', () => {
   ])(
     'reads $time picked at $now as $expected',
     async ({ now, time, expected }) => {
-      const app = await openSheet({ now });
+      const testContext = await openSheet({ now });
 
       await pressControl('radio', 'Another time');
       await pickDateOrTime(time);
 
-      expect((await saveEntry(app)).startAt).toBe(parseTime(expected));
+      expect((await saveEntry(testContext)).startAt).toBe(parseTime(expected));
     },
   );
 
@@ -214,7 +220,7 @@ describe('time adjustment', () => {
   });
 
   it('takes a date for the end of a timer of more than a day', async () => {
-    const app = await openSheet({
+    const testContext = await openSheet({
       buttonName: 'Stop Deep work',
       now: '09:00',
       entries: [buildEntry({ start: '2027-01-12T11:37', end: null })],
@@ -225,7 +231,9 @@ describe('time adjustment', () => {
     await pressButton('End time');
     await pickDateOrTime('12:00');
 
-    expect((await saveEntry(app)).endAt).toBe(parseTime('2027-01-12T12:00'));
+    expect((await saveEntry(testContext)).endAt).toBe(
+      parseTime('2027-01-12T12:00'),
+    );
   });
 
   it('blocks Save for a time in the future', async () => {

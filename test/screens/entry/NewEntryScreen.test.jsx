@@ -10,9 +10,9 @@ import {
 } from '../../support/renderApp';
 
 const openNewEntry = async (params, records = buildRecords()) => {
-  const app = await renderApp({ now: '14:30:20', records });
+  const testContext = await renderApp({ now: '14:30:20', records });
   await navigateFromToday('NewEntry', { date: TODAY, ...params });
-  return app;
+  return testContext;
 };
 
 describe('NewEntryScreen', () => {
@@ -36,26 +36,26 @@ describe('NewEntryScreen', () => {
       expected: buildInterval('2026-11-03T12:00', '2026-11-03T12:00'),
     },
   ])('adds $name', async ({ params, activityName, expected }) => {
-    const app = await openNewEntry(params);
+    const testContext = await openNewEntry(params);
 
     await pressControl('radio', activityName);
     await pressButton('Save');
 
-    expect(await app.listEntries()).toMatchObject([expected]);
+    expect(await testContext.listEntries()).toMatchObject([expected]);
   });
 
   it('adds a moment for a timed activity', async () => {
-    const app = await openNewEntry();
+    const testContext = await openNewEntry();
     await pressControl('radio', 'Meeting');
 
     await pressControl('radio', 'Moment');
     await pressButton('Save');
 
-    expect(await app.listEntries()).toMatchObject([{ kind: 'moment' }]);
+    expect(await testContext.listEntries()).toMatchObject([{ kind: 'moment' }]);
   });
 
   it('moves an end time before the start to the next day', async () => {
-    const app = await openNewEntry(
+    const testContext = await openNewEntry(
       buildInterval('2027-01-13T23:00', '2027-01-13T23:30'),
     );
     await pressControl('radio', 'Meeting');
@@ -64,7 +64,7 @@ describe('NewEntryScreen', () => {
     await pickDateOrTime('07:00');
     await pressButton('Save');
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       buildInterval('2027-01-13T23:00', '2027-01-14T07:00'),
     ]);
   });

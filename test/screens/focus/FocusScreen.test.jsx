@@ -20,7 +20,7 @@ describe('the countdown', () => {
     );
   });
 
-  it('ignores a second tap that lands on Pause', async () => {
+  it('ignores a press of Pause 200 ms after Start focus', async () => {
     const { advanceTime, listFocusSessions } = await renderFocusTab();
 
     await pressButton('Start focus');
@@ -118,7 +118,7 @@ describe('the daily goal', () => {
     expect(screen.getByText('25m focused today')).toBeOnTheScreen();
   });
 
-  it('names the next session that earns a long break', async () => {
+  it('names the session that precedes the next long break', async () => {
     await renderFocusTab({
       focus: { dailyGoal: 10 },
       focusSessions: buildCompletedSessions(4),
@@ -127,7 +127,7 @@ describe('the daily goal', () => {
     expect(screen.getByText('Long break after session 8')).toBeOnTheScreen();
   });
 
-  it('celebrates once when the last session completes', async () => {
+  it('is announced with one haptic when the last session completes', async () => {
     const { services, advanceTime } = await renderFocusTab({
       now: '09:24:59',
       focus: { dailyGoal: 1 },

@@ -64,7 +64,7 @@ it('reorders the charts', async () => {
   expect(listChartTitles()).toEqual(['Hours logged', 'Focus time', 'Moments']);
 });
 
-it('leads to an empty state when the last chart is hidden', async () => {
+it('shows an empty state when the last chart is hidden', async () => {
   await openEditor({ metricIds: ['moments'] });
 
   await pressControl('switch', 'Moments');

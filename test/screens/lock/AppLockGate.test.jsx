@@ -27,8 +27,8 @@ describe('AppLockGate', () => {
   it.each(['authenticated', 'unavailable'])(
     'shows the app when Unlock ends as %s',
     async outcome => {
-      const app = await renderLockedApp('cancelled');
-      app.services.deviceSecurity.state.outcome = outcome;
+      const testContext = await renderLockedApp('cancelled');
+      testContext.services.deviceSecurity.state.outcome = outcome;
 
       await pressButton('Unlock');
 
@@ -37,30 +37,30 @@ describe('AppLockGate', () => {
   );
 
   it('locks when the app enters the background', async () => {
-    const app = await renderLockedApp('authenticated');
+    const testContext = await renderLockedApp('authenticated');
 
-    await app.enterBackground();
+    await testContext.enterBackground();
 
     expect(queryTodayHeading()).toBeNull();
   });
 
   it('prompts once for each return from the background', async () => {
-    const app = await renderLockedApp('cancelled');
+    const testContext = await renderLockedApp('cancelled');
 
-    await app.enterBackground();
-    await app.enterForeground();
-    await app.enterForeground();
+    await testContext.enterBackground();
+    await testContext.enterForeground();
+    await testContext.enterForeground();
 
-    expect(app.services.deviceSecurity.state.promptCount).toBe(2);
+    expect(testContext.services.deviceSecurity.state.promptCount).toBe(2);
   });
 
-  it('leaves the app on Android back while locked', async () => {
+  it('exits the app on Android back while locked', async () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
-    const app = await renderLockedApp('authenticated');
+    const testContext = await renderLockedApp('authenticated');
     await openTab('Settings');
-    await app.enterBackground();
+    await testContext.enterBackground();
 
     const [, latestBackListener] = addListener.mock.lastCall;
     await runStep(latestBackListener);
@@ -70,9 +70,9 @@ describe('AppLockGate', () => {
   });
 
   it('does not lock by default', async () => {
-    const app = await renderApp();
+    const testContext = await renderApp();
 
-    await app.enterBackground();
+    await testContext.enterBackground();
 
     expect(queryTodayHeading()).toBeOnTheScreen();
   });

@@ -5,10 +5,10 @@ const renderFirstLaunch = () =>
   renderApp({ settings: { hasCompletedOnboarding: false } });
 
 const openPermissionsStep = async () => {
-  const app = await renderFirstLaunch();
+  const testContext = await renderFirstLaunch();
   await pressButton('Continue');
   await pressButton('Continue');
-  return app;
+  return testContext;
 };
 
 const listPermissionStatuses = ({ services }) =>
@@ -17,7 +17,7 @@ const listPermissionStatuses = ({ services }) =>
   );
 
 describe('OnboardingScreen', () => {
-  it('explains what a lost phone means', async () => {
+  it('warns that losing the device loses its records', async () => {
     await renderFirstLaunch();
 
     await pressButton('Continue');
@@ -27,7 +27,7 @@ describe('OnboardingScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('leads to the empty Today without any permission', async () => {
+  it('opens the empty Today without any permission', async () => {
     await openPermissionsStep();
 
     await pressButton('Get started');
@@ -36,11 +36,11 @@ describe('OnboardingScreen', () => {
   });
 
   it('requests only the permission that the user allows', async () => {
-    const app = await openPermissionsStep();
+    const testContext = await openPermissionsStep();
 
     await pressButton('Allow Calendar');
 
-    expect(listPermissionStatuses(app)).toEqual([
+    expect(listPermissionStatuses(testContext)).toEqual([
       'undetermined',
       'granted',
       'undetermined',
@@ -59,10 +59,10 @@ describe('OnboardingScreen', () => {
   });
 
   it('is not shown again after Skip', async () => {
-    const app = await renderFirstLaunch();
+    const testContext = await renderFirstLaunch();
     await pressButton('Skip');
 
-    await app.relaunchApp('15:00');
+    await testContext.relaunchApp('15:00');
 
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });

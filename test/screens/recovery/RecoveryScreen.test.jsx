@@ -13,9 +13,9 @@ const renderWorkingApp = () =>
     configureServices: reduceScryptCost,
   });
 
-const relaunchWithError = (app, code) => {
-  app.services.storage.state.openError = { code };
-  return app.relaunchApp('15:00');
+const relaunchWithError = (testContext, code) => {
+  testContext.services.storage.state.openError = { code };
+  return testContext.relaunchApp('15:00');
 };
 
 describe('RecoveryScreen', () => {
@@ -31,13 +31,13 @@ describe('RecoveryScreen', () => {
   });
 
   it('opens the unchanged records when a retry succeeds', async () => {
-    const app = await renderWorkingApp();
-    await relaunchWithError(app, 'KEYCHAIN_LOCKED');
-    app.services.storage.state.openError = null;
+    const testContext = await renderWorkingApp();
+    await relaunchWithError(testContext, 'KEYCHAIN_LOCKED');
+    testContext.services.storage.state.openError = null;
 
     await pressButton('Try again');
 
-    expect(await app.listEntries()).toEqual([buildEntry()]);
+    expect(await testContext.listEntries()).toEqual([buildEntry()]);
   });
 
   it('starts onboarding after erasing', async () => {
@@ -53,12 +53,12 @@ describe('RecoveryScreen', () => {
 
 describe('RecoveryImportScreen', () => {
   const chooseBackupInRecovery = async () => {
-    const app = await renderWorkingApp();
-    const { bytes } = await exportBackup(app);
-    await relaunchWithError(app, 'STORAGE_KEY_MISSING');
+    const testContext = await renderWorkingApp();
+    const { bytes } = await exportBackup(testContext);
+    await relaunchWithError(testContext, 'STORAGE_KEY_MISSING');
     await pressButton('Restore from a backup');
-    await chooseBackupFile(app, bytes);
-    return app;
+    await chooseBackupFile(testContext, bytes);
+    return testContext;
   };
 
   it('opens the app with the records of the backup', async () => {
@@ -73,12 +73,12 @@ describe('RecoveryImportScreen', () => {
   });
 
   it('erases nothing after a wrong passphrase', async () => {
-    const app = await chooseBackupInRecovery();
+    const testContext = await chooseBackupInRecovery();
 
     await unlockBackup('wrong horse battery');
-    app.services.storage.state.openError = null;
-    await app.relaunchApp('16:00');
+    testContext.services.storage.state.openError = null;
+    await testContext.relaunchApp('16:00');
 
-    expect(await app.listEntries()).toEqual([buildEntry()]);
+    expect(await testContext.listEntries()).toEqual([buildEntry()]);
   });
 });

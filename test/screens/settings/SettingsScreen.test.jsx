@@ -9,32 +9,32 @@ import {
 } from '../../support/renderApp';
 
 const openSettings = async () => {
-  const app = await renderApp();
+  const testContext = await renderApp();
   await openTab('Settings');
-  return app;
+  return testContext;
 };
 
 describe('SettingsScreen', () => {
   it('keeps the appearance across a relaunch', async () => {
-    const app = await openSettings();
+    const testContext = await openSettings();
 
     await pressControl('radio', 'Dark');
-    await app.relaunchApp('15:00');
+    await testContext.relaunchApp('15:00');
 
-    expect(app.getState().settings.appearance).toBe('dark');
+    expect(testContext.getState().settings.appearance).toBe('dark');
   });
 
   it('turns the entry sheet off', async () => {
-    const app = await openSettings();
+    const testContext = await openSettings();
 
     await pressControl('switch', 'Ask for details');
 
-    expect(app.getState().settings.opensEntrySheet).toBe(false);
+    expect(testContext.getState().settings.opensEntrySheet).toBe(false);
   });
 
   it('shows an error and keeps the setting when the write fails', async () => {
-    const app = await openSettings();
-    app.services.storage.state.writeError = new Error('disk full');
+    const testContext = await openSettings();
+    testContext.services.storage.state.writeError = new Error('disk full');
 
     await pressControl('switch', 'Ask for details');
 

@@ -15,8 +15,8 @@ describe('YourDataScreen', () => {
   });
 
   it('lists the recipient of a weather request', async () => {
-    const app = await renderApp();
-    await app.dispatchAction((_dispatch, _getState, services) =>
+    const testContext = await renderApp();
+    await testContext.dispatchAction((_dispatch, _getState, services) =>
       loadWeather(services, {
         lat: 1,
         lon: 2,
@@ -45,12 +45,12 @@ describe('YourDataScreen', () => {
   ])(
     'after the outcome %s sets isAppLockEnabled to %s',
     async (outcome, expected) => {
-      const app = await renderYourData();
-      app.services.deviceSecurity.state.outcome = outcome;
+      const testContext = await renderYourData();
+      testContext.services.deviceSecurity.state.outcome = outcome;
 
       await pressControl('switch', 'Lock the app');
 
-      expect(app.getState().settings.isAppLockEnabled).toBe(expected);
+      expect(testContext.getState().settings.isAppLockEnabled).toBe(expected);
     },
   );
 

@@ -4,12 +4,12 @@ import { buildRecords } from '../../support/buildRecords';
 import { pressButton, renderApp } from '../../support/renderApp';
 
 const logWithoutSheet = async records => {
-  const app = await renderApp({
+  const testContext = await renderApp({
     records: buildRecords(records),
     settings: { opensEntrySheet: false },
   });
   await pressButton('Log Coffee');
-  return app;
+  return testContext;
 };
 
 describe('a log with opensEntrySheet off', () => {
@@ -21,11 +21,11 @@ describe('a log with opensEntrySheet off', () => {
   });
 
   it('deletes the entry on Undo', async () => {
-    const app = await logWithoutSheet();
+    const testContext = await logWithoutSheet();
 
     await pressButton('Undo');
 
-    expect(await app.listEntries()).toEqual([]);
+    expect(await testContext.listEntries()).toEqual([]);
   });
 
   it('opens the entry on Details', async () => {

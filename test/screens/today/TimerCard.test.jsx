@@ -28,33 +28,35 @@ describe('TimerCard', () => {
   });
 
   it('excludes paused time from its digits', async () => {
-    const app = await renderTimer();
+    const testContext = await renderTimer();
     await pressButton('Pause Deep work');
-    app.setTime('11:00');
+    testContext.setTime('11:00');
 
     await pressButton('Resume Deep work');
-    await app.advanceTime(SECOND_MS);
+    await testContext.advanceTime(SECOND_MS);
 
     expect(screen.getByRole('timer')).toHaveTextContent('45:13');
   });
 
   it('shows zero after the clock moves back to the previous day', async () => {
-    const app = await renderTimer();
+    const testContext = await renderTimer();
 
-    app.setTime('2027-01-13T09:00');
-    await app.enterForeground();
+    testContext.setTime('2027-01-13T09:00');
+    await testContext.enterForeground();
 
     expect(screen.getByRole('timer')).toHaveTextContent('00:00');
   });
 
   it('keeps running after a double tap on the start button', async () => {
-    const app = await renderApp({ records: buildRecords() });
+    const testContext = await renderApp({ records: buildRecords() });
 
     await pressButton('Start Deep work');
-    await app.advanceTime(100);
+    await testContext.advanceTime(100);
     await pressButton('Stop timer for Deep work');
 
-    expect(await app.listEntries()).toMatchObject([{ state: 'running' }]);
+    expect(await testContext.listEntries()).toMatchObject([
+      { state: 'running' },
+    ]);
   });
 
   it('opens the entry sheet on Stop', async () => {
@@ -66,13 +68,13 @@ describe('TimerCard', () => {
   });
 
   it('restores the first timer on Undo after a switch', async () => {
-    const app = await renderTimer();
+    const testContext = await renderTimer();
     await pressButton('Switch from Deep work');
     await pressControl('radio', 'Meeting');
 
     await pressButton('Undo');
 
-    expect(await app.listEntries()).toMatchObject([
+    expect(await testContext.listEntries()).toMatchObject([
       { activityId: 'deep-work', state: 'running' },
     ]);
   });

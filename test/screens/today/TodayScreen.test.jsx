@@ -42,12 +42,12 @@ describe('TodayScreen', () => {
   });
 
   it('shows the next day at midnight', async () => {
-    const app = await renderApp({
+    const testContext = await renderApp({
       now: '23:59:59',
       records: buildRecords({ entries: [buildEntry(), buildMoment()] }),
     });
 
-    await app.advanceTime(SECOND_MS);
+    await testContext.advanceTime(SECOND_MS);
 
     expect(screen.getByText('Friday 15 January')).toBeOnTheScreen();
     expect(getSummary()).toHaveAccessibilityValue({ text: '0m logged' });
@@ -71,18 +71,18 @@ describe('TodayScreen', () => {
     { delayMs: 499, entryCount: 1 },
     { delayMs: 500, entryCount: 2 },
   ])(
-    'logs $entryCount for two taps $delayMs ms apart',
+    'has the entry count $entryCount after two taps $delayMs ms apart',
     async ({ delayMs, entryCount }) => {
-      const app = await renderApp({
+      const testContext = await renderApp({
         records: buildRecords(),
         settings: { opensEntrySheet: false },
       });
 
       await pressButton('Log Coffee');
-      await app.advanceTime(delayMs);
+      await testContext.advanceTime(delayMs);
       await pressButton('Log Coffee');
 
-      expect(await app.listEntries()).toHaveLength(entryCount);
+      expect(await testContext.listEntries()).toHaveLength(entryCount);
     },
   );
 
@@ -106,14 +106,14 @@ describe('TodayScreen', () => {
   });
 
   it('shows an error instead of the sheet when a log fails', async () => {
-    const app = await renderApp({ records: buildRecords() });
-    app.services.storage.state.writeError = new Error('disk full');
+    const testContext = await renderApp({ records: buildRecords() });
+    testContext.services.storage.state.writeError = new Error('disk full');
 
     await pressButton('Log Coffee');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/nothing was changed/i);
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
-    expect(await app.listEntries()).toEqual([]);
+    expect(await testContext.listEntries()).toEqual([]);
   });
 
   it('lists the entries that need details', async () => {

@@ -7,10 +7,10 @@ import { pressButton, renderApp } from '../../support/renderApp';
 
 const listElements = () => screen.root.findAll(() => true);
 
-/** Renders Today until 09:45:13, with Deep work running since 09:00. */
+/** Profiles Today from 09:45:13, with Deep work running since 09:00. */
 const renderProfiledApp = async () => {
   const handleRender = jest.fn();
-  const app = await renderApp({
+  const testContext = await renderApp({
     now: '09:45:12',
     records: buildRecords({ entries: [buildEntry({ end: null })] }),
     wrapper: ({ children }) => (
@@ -19,7 +19,7 @@ const renderProfiledApp = async () => {
       </Profiler>
     ),
   });
-  await app.advanceTime(SECOND_MS);
+  await testContext.advanceTime(SECOND_MS);
   handleRender.mockClear();
 
   // A component that re-renders gives each of its elements a new props object.
@@ -29,26 +29,26 @@ const renderProfiledApp = async () => {
       .map(element => element.props)
       .filter(props => !initialProps.has(props));
 
-  return { ...app, handleRender, listNewProps };
+  return { ...testContext, handleRender, listNewProps };
 };
 
 describe('what Today re-renders', () => {
   it('is only the digits for a timer tick', async () => {
-    const app = await renderProfiledApp();
+    const testContext = await renderProfiledApp();
 
-    await app.advanceTime(SECOND_MS);
+    await testContext.advanceTime(SECOND_MS);
 
     expect(screen.getByRole('timer')).toHaveTextContent('45:14');
-    expect(app.handleRender).toHaveBeenCalledTimes(1);
-    expect(app.listNewProps().map(Object.keys)).toEqual([]);
+    expect(testContext.handleRender).toHaveBeenCalledTimes(1);
+    expect(testContext.listNewProps().map(Object.keys)).toEqual([]);
   });
 
   it('excludes other activities and running timers for a log', async () => {
-    const app = await renderProfiledApp();
+    const testContext = await renderProfiledApp();
 
     await pressButton('Log Coffee');
 
-    const labels = app.listNewProps().map(props => props['aria-label']);
+    const labels = testContext.listNewProps().map(props => props['aria-label']);
     expect(labels).toContain('Log Coffee');
     expect(labels).not.toContain('Log Meeting');
     expect(labels).not.toContain('Stop Deep work');

@@ -8,12 +8,12 @@ import {
 } from '../../support/renderApp';
 
 const openWeatherSettings = async locationState => {
-  const app = await renderApp({
+  const testContext = await renderApp({
     serviceStates: { locationSource: locationState },
   });
   await openTab('Settings');
   await pressButton('Weather');
-  return app;
+  return testContext;
 };
 
 describe('WeatherSettingsScreen', () => {
@@ -24,11 +24,11 @@ describe('WeatherSettingsScreen', () => {
   });
 
   it('stores the approximate position', async () => {
-    const app = await openWeatherSettings();
+    const testContext = await openWeatherSettings();
 
     await pressControl('radio', 'Approximate location');
 
-    expect(app.getState().settings.weatherConfig).toEqual({
+    expect(testContext.getState().settings.weatherConfig).toEqual({
       mode: 'approx',
       cityName: null,
       lat: 52.52,
@@ -37,13 +37,13 @@ describe('WeatherSettingsScreen', () => {
   });
 
   it('stores a searched city', async () => {
-    const app = await openWeatherSettings();
+    const testContext = await openWeatherSettings();
 
     await pressControl('radio', 'A city');
     await typeText('City name', 'lisbon');
     await pressButton('Lisbon, Lisbon, Portugal');
 
-    expect(app.getState().settings.weatherConfig).toEqual({
+    expect(testContext.getState().settings.weatherConfig).toEqual({
       mode: 'city',
       cityName: 'Lisbon',
       lat: 38.72,
