@@ -28,11 +28,14 @@ const deriveKeysSynchronously = ({ crypto }) => {
 };
 
 describe('backups', () => {
-  it('exports an attached photo without its location', async () => {
+  it('has a fixture with a location in both EXIF and XMP', async () => {
     expect(await readMetadata(JPEG_WITH_LOCATION)).toMatchObject({
       gps: { latitude: 38.5, longitude: -9.25 },
       exif: { GPSLatitude: '38,30.0N' },
     });
+  });
+
+  it('exports an attached photo without its location', async () => {
     const testContext = await renderApp({
       records: BASIC_CATALOG,
       configureServices: deriveKeysSynchronously,

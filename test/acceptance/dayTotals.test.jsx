@@ -26,19 +26,4 @@ describe('a day on Today, History and Day view', () => {
     await pressButton('Today, 3h 20m logged');
     expect(screen.getByText('3h 20m logged')).toBeOnTheScreen();
   });
-
-  it('has a logged moment on its timeline at the current time', async () => {
-    await renderApp({
-      now: '14:30',
-      records: BASIC_CATALOG,
-      settings: { opensEntrySheet: false },
-    });
-
-    await pressButton('Log Coffee');
-    await pressButton('Open today’s timeline');
-
-    expect(
-      screen.getByRole('button', { name: 'Coffee, 14:30' }),
-    ).toBeOnTheScreen();
-  });
 });

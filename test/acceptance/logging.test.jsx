@@ -5,7 +5,7 @@ import { navigateFromToday } from '../support/navigateFromToday';
 import { pressButton, renderApp, typeText } from '../support/renderApp';
 
 describe('logging', () => {
-  it('shows a tapped moment on the timeline at the current time', async () => {
+  it('shows a tapped moment on the summary timeline at the current time', async () => {
     const testContext = await renderApp({
       now: '18:00',
       records: buildRecords(),
@@ -21,6 +21,21 @@ describe('logging', () => {
         includeHiddenElements: true,
       }),
     ).toHaveStyle({ left: '75.000%' });
+  });
+
+  it('shows a tapped moment in Day view at the current time', async () => {
+    await renderApp({
+      now: '14:30',
+      records: buildRecords(),
+      settings: { opensEntrySheet: false },
+    });
+
+    await pressButton('Log Coffee');
+    await pressButton('Open today’s timeline');
+
+    expect(
+      screen.getByRole('button', { name: 'Coffee, 14:30' }),
+    ).toBeOnTheScreen();
   });
 
   it('shows a timer that passed its limit while the app was closed as auto-stopped', async () => {

@@ -2,6 +2,17 @@ import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { openTab, renderApp } from '../support/renderApp';
 
+// React Navigation calls scrollTo in the animation frame after the press.
+const FRAME_DELAY_MS = 20;
+
+const pressTabWithScrollSpy = async tabName => {
+  const { advanceTime } = await renderApp();
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  await openTab(tabName);
+  await advanceTime(FRAME_DELAY_MS);
+  return scrollTo;
+};
+
 describe('TabNavigator', () => {
   it('selects Today on launch', async () => {
     await renderApp();
@@ -9,21 +20,16 @@ describe('TabNavigator', () => {
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
 
-  it.each([
-    [
-      'scrolls to the top on a press of the selected tab',
-      'Today',
-      [[{ y: 0, animated: true }]],
-    ],
-    ['keeps the scroll offset on a press of another tab', 'Settings', []],
-  ])('%s', async (_title, tabName, expectedCalls) => {
-    const testContext = await renderApp();
-    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  it('scrolls to the top on a press of the selected tab', async () => {
+    const scrollTo = await pressTabWithScrollSpy('Today');
 
-    await openTab(tabName);
-    await testContext.advanceTime(20);
+    expect(scrollTo.mock.calls).toEqual([[{ y: 0, animated: true }]]);
+  });
 
-    expect(scrollTo.mock.calls).toEqual(expectedCalls);
+  it('keeps the scroll offset on a press of another tab', async () => {
+    const scrollTo = await pressTabWithScrollSpy('Settings');
+
+    expect(scrollTo).not.toHaveBeenCalled();
   });
 
   it.each(['Focus', 'History', 'Insights', 'Settings'])(

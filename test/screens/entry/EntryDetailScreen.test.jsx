@@ -20,6 +20,12 @@ import {
 
 const entryId = 'entry';
 
+const ARCHIVED_FIELD = {
+  ...WHERE_FIELD,
+  options: [{ id: 3, label: 'Train', archivedAt: 1 }],
+  archivedAt: 1,
+};
+
 const openEntry = async (properties, records) => {
   const entries = [buildEntry({ id: entryId, ...properties })];
   const testContext = await renderApp({
@@ -33,11 +39,6 @@ const openEntry = async (properties, records) => {
 const pickValue = async (buttonName, text) => {
   await pressButton(buttonName);
   await pickDateOrTime(text);
-};
-
-const expectSavedEntry = async (testContext, expected) => {
-  await pressButton('Save');
-  expect(await testContext.listEntries()).toMatchObject([expected]);
 };
 
 describe('EntryDetailScreen', () => {
@@ -60,16 +61,22 @@ describe('EntryDetailScreen', () => {
 
     await pickValue('Start time', '09:00');
     await pickValue('End time', '17:00');
+    await pressButton('Save');
 
-    await expectSavedEntry(testContext, buildInterval('09:00', '17:00'));
+    expect(await testContext.listEntries()).toMatchObject([
+      buildInterval('09:00', '17:00'),
+    ]);
   });
 
   it('keeps the instant of a time that was not edited', async () => {
     const testContext = await openEntry({ start: '09:10:37' });
 
     await pickValue('End time', '11:00');
+    await pressButton('Save');
 
-    await expectSavedEntry(testContext, buildInterval('09:10:37', '11:00'));
+    expect(await testContext.listEntries()).toMatchObject([
+      buildInterval('09:10:37', '11:00'),
+    ]);
   });
 
   it('shows an error when the start moves past the end', async () => {
@@ -84,17 +91,21 @@ describe('EntryDetailScreen', () => {
 
   it('keeps values that their fields no longer allow', async () => {
     const values = { amount: 50, where: 3 };
-    const options = [{ id: 3, label: 'Train', archivedAt: 1 }];
-    const fields = [
-      buildField({ max: 10 }),
-      { ...WHERE_FIELD, options, archivedAt: 1 },
-    ];
+    const fields = [buildField({ max: 10 }), ARCHIVED_FIELD];
     const testContext = await openEntry({ values }, { fields });
 
     await typeText('Note', 'Edited');
+    await pressButton('Save');
+
+    expect(await testContext.listEntries()).toMatchObject([
+      { values, note: 'Edited' },
+    ]);
+  });
+
+  it('shows an archived option of an archived field as selected', async () => {
+    await openEntry({ values: { where: 3 } }, { fields: [ARCHIVED_FIELD] });
 
     expect(screen.getByRole('radio', { name: 'Train' })).toBeChecked();
-    await expectSavedEntry(testContext, { values, note: 'Edited' });
   });
 
   it('deletes the entry after confirmation', async () => {
@@ -121,11 +132,11 @@ describe('a running timer', () => {
     const testContext = await openEntry({ end: null });
 
     await pickValue('Start date', '2027-01-13');
+    await pressButton('Save');
 
-    await expectSavedEntry(
-      testContext,
+    expect(await testContext.listEntries()).toMatchObject([
       buildInterval('2027-01-13T09:00', null),
-    );
+    ]);
   });
 
   it('keeps a stop that happened while the form was open', async () => {
@@ -134,11 +145,14 @@ describe('a running timer', () => {
     await typeText('Note', 'Thesis');
 
     await testContext.runCommand(stopTimer, { entryId });
+    await pressButton('Save');
 
-    await expectSavedEntry(testContext, {
-      ...buildInterval('08:30', '18:00'),
-      note: 'Thesis',
-    });
+    expect(await testContext.listEntries()).toMatchObject([
+      {
+        ...buildInterval('08:30', '18:00'),
+        note: 'Thesis',
+      },
+    ]);
   });
 
   it('asks before discarding text that was typed before a stop', async () => {
@@ -173,8 +187,11 @@ describe('a move to another group', () => {
   it('lists the values that it would remove, and saves nothing', async () => {
     const testContext = await chooseOtherGroup();
 
-    await expectSavedEntry(testContext, { values: { amount: 240 } });
+    await pressButton('Save');
 
+    expect(await testContext.listEntries()).toMatchObject([
+      { values: { amount: 240 } },
+    ]);
     expect(screen.getByText(/Amount: 240 ml/)).toBeOnTheScreen();
   });
 

@@ -27,6 +27,11 @@ it('lists the built-in charts by source, and custom charts by group', async () =
     'Calendar',
     'Daily',
   ]);
+});
+
+it('has a switch for each of 35 built-in and 5 custom charts', async () => {
+  await openEditor({ records: { ...CHART_RECORDS, fields: [buildField()] } });
+
   expect(screen.getAllByRole('switch')).toHaveLength(40);
 });
 

@@ -22,10 +22,15 @@ it('links to the weather settings and requests nothing without a weatherConfig',
   expect(services.weatherSource.state.requestedRanges).toEqual([]);
 });
 
-it('names the city and credits the provider', async () => {
+it('names the city', async () => {
   await openWeatherCharts('available');
 
   expect(screen.getByText(/^Lisbon · average \d+°/)).toBeOnTheScreen();
+});
+
+it('credits the provider', async () => {
+  await openWeatherCharts('available');
+
   expect(screen.getByRole('link', { name: /Open-Meteo/ })).toBeOnTheScreen();
 });
 

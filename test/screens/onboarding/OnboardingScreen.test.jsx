@@ -11,11 +11,6 @@ const openPermissionsStep = async () => {
   return testContext;
 };
 
-const listPermissionStatuses = ({ services }) =>
-  ['healthSource', 'calendarSource', 'locationSource', 'notifier'].map(
-    name => services[name].state.permissionStatus,
-  );
-
 describe('OnboardingScreen', () => {
   it('warns that losing the device loses its records', async () => {
     await renderFirstLaunch();
@@ -36,16 +31,14 @@ describe('OnboardingScreen', () => {
   });
 
   it('requests only the permission that the user allows', async () => {
-    const testContext = await openPermissionsStep();
+    const { services } = await openPermissionsStep();
 
     await pressButton('Allow Calendar');
 
-    expect(listPermissionStatuses(testContext)).toEqual([
-      'undetermined',
-      'granted',
-      'undetermined',
-      'undetermined',
-    ]);
+    expect(services.calendarSource.state.permissionStatus).toBe('granted');
+    expect(services.healthSource.state.permissionStatus).toBe('undetermined');
+    expect(services.locationSource.state.permissionStatus).toBe('undetermined');
+    expect(services.notifier.state.permissionStatus).toBe('undetermined');
   });
 
   it('opens the system settings for a denied permission', async () => {

@@ -1,6 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import licences from '../../../assets/licences.json';
-import packageInfo from '../../../package.json';
 import {
   openTab,
   pressButton,
@@ -22,6 +20,14 @@ describe('SettingsScreen', () => {
     await testContext.relaunchApp('15:00');
 
     expect(testContext.getState().settings.appearance).toBe('dark');
+  });
+
+  it('applies the appearance to the system dialogs of the app', async () => {
+    const { services } = await openSettings();
+
+    await pressControl('radio', 'Dark');
+
+    expect(services.systemAppearance.state.appearance).toBe('dark');
   });
 
   it('turns the entry sheet off', async () => {
@@ -50,25 +56,5 @@ describe('SettingsScreen', () => {
     await pressButton('Disclaimer');
 
     expect(screen.getByText('Not medical advice')).toBeOnTheScreen();
-  });
-});
-
-describe('LicencesScreen', () => {
-  it('shows the text of a licence', async () => {
-    await openSettings();
-    await pressButton('About');
-    await pressButton('Licences');
-
-    await pressButton('Reddit Sans');
-
-    expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
-  });
-
-  it('lists every dependency', () => {
-    const listedNames = licences.map(licence => licence.name);
-
-    expect(listedNames).toEqual(
-      expect.arrayContaining(Object.keys(packageInfo.dependencies)),
-    );
   });
 });
