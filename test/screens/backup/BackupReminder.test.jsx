@@ -36,6 +36,7 @@ describe('BackupReminder', () => {
     await pressButton('Back');
     await openTab('Today');
 
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
     expect(queryReminder()).toBeNull();
   });
 });

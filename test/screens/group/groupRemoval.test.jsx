@@ -7,6 +7,7 @@ import {
 } from '../../support/builders';
 import { FULL_CATALOG, listGroups } from '../../support/groupFixtures';
 import { openGroupEditor } from '../../support/openGroupEditor';
+import { insertPhotoRows } from '../../support/photoActions';
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
 
 const ENTRIES = [buildMoment(), buildEntry({ start: '14:00', end: null })];
@@ -21,12 +22,25 @@ describe('archiving and deleting a group', () => {
     expect(screen.getByText('All your groups are archived')).toBeOnTheScreen();
   });
 
-  it('states the entry and photo counts before deleting', async () => {
+  it('states the entry count before deleting', async () => {
     await openGroupEditor({ entries: ENTRIES });
 
     await pressButton('Delete group');
 
     expect(screen.getByText(/deletes its 2 entries\./)).toBeOnTheScreen();
+  });
+
+  it('also states the photo count when an entry has a photo', async () => {
+    const testContext = await openGroupEditor({ entries: ENTRIES });
+    await insertPhotoRows(testContext, [
+      { id: 'photo', entryId: 'coffee-09:00' },
+    ]);
+
+    await pressButton('Delete group');
+
+    expect(
+      screen.getByText(/deletes its 2 entries and 1 photo\./),
+    ).toBeOnTheScreen();
   });
 
   it('returns to an empty Today after deleting a group with a running timer', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PHOTO_TABLE } from '../../../src/database/photoRepository';
 import { AppError } from '../../../src/domain/AppError';
 import { PHOTO_DIRECTORY } from '../../fakes/fakeStorage';
 import { addPhotosToForm } from '../../support/addPhotosToForm';
@@ -16,12 +17,13 @@ describe('PhotoInput', () => {
   it('saves only the photos that were not removed', async () => {
     const testContext = await renderEntrySheet();
     await addPhotosToForm(testContext, [BASELINE_JPEG, PROGRESSIVE_JPEG]);
+    const [, secondPhoto] = await testContext.listRecords(PHOTO_TABLE);
 
     await pressButton('Remove photo 1');
     await pressButton('Save');
 
     expect(await testContext.listEntries()).toMatchObject([
-      { photoIds: [expect.any(String)] },
+      { photoIds: [secondPhoto.id] },
     ]);
   });
 
@@ -54,6 +56,7 @@ describe('PhotoInput', () => {
     await addPhotosToForm(testContext, [BASELINE_JPEG]);
     await pressButton('Close');
 
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 

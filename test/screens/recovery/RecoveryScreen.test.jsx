@@ -62,7 +62,7 @@ describe('RecoveryImportScreen', () => {
   };
 
   it('opens the app with the records of the backup', async () => {
-    await chooseBackupInRecovery();
+    const testContext = await chooseBackupInRecovery();
 
     await unlockBackup();
     await pressButton('Replace everything');
@@ -70,6 +70,9 @@ describe('RecoveryImportScreen', () => {
     expect(
       screen.getByRole('button', { name: 'Log Coffee' }),
     ).toBeOnTheScreen();
+    expect(await testContext.listEntries()).toMatchObject([
+      { id: 'deep-work-09:00' },
+    ]);
   });
 
   it('erases nothing after a wrong passphrase', async () => {
