@@ -3,6 +3,7 @@ import { buildEntry } from '../../test/support/builders';
 import { createSampleData } from './createSampleData';
 import { createSampleCatalog } from './sampleCatalog';
 
+const CROWDED_HISTORY = { dayCount: 8, entriesPerDay: 60 };
 const RUNNING_TIMER_COUNT = 5;
 const TIMER_SPACING_MS = 37 * MINUTE_MS;
 
@@ -64,15 +65,11 @@ const EXTRA_GROUPS = [
 
 /** 12 groups, 40-character names, 5 running timers and 60 entries a day. */
 export const createCrowdedData = clock => {
-  const { settings, records } = createSampleData({
-    clock,
-    dayCount: 8,
-    entriesPerDay: 60,
-  });
+  const { settings, records } = createSampleData({ clock, ...CROWDED_HISTORY });
   const catalog = createSampleCatalog(EXTRA_GROUPS);
 
-  const runningEntries = catalog.activities
-    .slice(records.activities.length)
+  const extraActivities = catalog.activities.slice(records.activities.length);
+  const runningEntries = extraActivities
     .filter(activity => activity.mode === 'timed')
     .slice(0, RUNNING_TIMER_COUNT)
     .map((activity, index) => {

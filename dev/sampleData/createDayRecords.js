@@ -1,5 +1,5 @@
 import {
-  HOURS_PER_DAY,
+  HOURS,
   MINUTE_MS,
   MINUTES_PER_HOUR,
   SECOND_MS,
@@ -10,6 +10,7 @@ import {
 } from '../../src/domain/focusPhases';
 import { getTimestampAtMinute } from '../../src/domain/localTime';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { pickRandomItem } from './randomValues';
 
 const FOCUS_START_HOURS = [9.25, 9.8, 10.35, 15, 15.75, 16.5];
 const FOCUS_PROBABILITY = { weekday: 0.8, weekend: 0.12 };
@@ -27,57 +28,48 @@ const REFLECTION_TEXTS = [
   'Early night. The book is getting good.',
 ];
 
-const pickRandomItem = (random, items) =>
-  items[Math.floor(random() * items.length)];
-
 const getDayProbability = (probabilities, day) =>
   day.isWeekend ? probabilities.weekend : probabilities.weekday;
 
-export const createFocusSessions = (
-  { random, createId, now, timeZone },
-  day,
-) => {
-  const createSession = (phase, startAt) => {
-    const durationMs = getPhaseDurationMs(phase, DEFAULT_SETTINGS.focus);
-    return {
-      id: createId(),
-      phase,
-      state: 'completed',
-      plannedSec: durationMs / SECOND_MS,
-      startAt,
-      endAt: startAt + durationMs,
-      pauses: [],
-      timeZone,
-      linkedActivityId: null,
-    };
+const createCompletedPhase = ({ createId, timeZone }, phase, startAt) => {
+  const durationMs = getPhaseDurationMs(phase, DEFAULT_SETTINGS.focus);
+  return {
+    id: createId(),
+    phase,
+    state: 'completed',
+    plannedSec: durationMs / SECOND_MS,
+    startAt,
+    endAt: startAt + durationMs,
+    pauses: [],
+    timeZone,
+    linkedActivityId: null,
   };
+};
 
-  let completedCount = 0;
-  return FOCUS_START_HOURS.filter(
+export const createFocusSessions = (generator, day) => {
+  const { random, now } = generator;
+  const startHours = FOCUS_START_HOURS.filter(
     () => random() < getDayProbability(FOCUS_PROBABILITY, day),
-  )
-    .flatMap(hour => {
-      const session = createSession(
-        'focus',
-        getTimestampAtMinute(day, hour * MINUTES_PER_HOUR),
-      );
-      if (random() < EARLY_END.probability) {
-        return {
-          ...session,
-          state: 'ended',
-          endAt: session.startAt + EARLY_END.durationMs,
-        };
-      }
+  );
+
+  const sessions = [];
+  let completedCount = 0;
+  for (const hour of startHours) {
+    const startAt = getTimestampAtMinute(day, hour * MINUTES_PER_HOUR);
+    const session = createCompletedPhase(generator, 'focus', startAt);
+    if (random() < EARLY_END.probability) {
+      const endAt = startAt + EARLY_END.durationMs;
+      sessions.push({ ...session, state: 'ended', endAt });
+    } else {
       completedCount += 1;
-      return [
+      const breakPhase = getBreakPhase(completedCount, DEFAULT_SETTINGS.focus);
+      sessions.push(
         session,
-        createSession(
-          getBreakPhase(completedCount, DEFAULT_SETTINGS.focus),
-          session.endAt,
-        ),
-      ];
-    })
-    .filter(session => session.endAt <= now);
+        createCompletedPhase(generator, breakPhase, session.endAt),
+      );
+    }
+  }
+  return sessions.filter(session => session.endAt <= now);
 };
 
 export const createReflections = ({ random, createId, now, timeZone }, day) => {
@@ -101,7 +93,7 @@ export const createReflections = ({ random, createId, now, timeZone }, day) => {
 };
 
 export const createCalendarDay = ({ random }, day) => {
-  const scheduledMinutes = Array.from({ length: HOURS_PER_DAY }, (_, hour) => {
+  const scheduledMinutes = HOURS.map(hour => {
     const hasEvent =
       EVENT_HOURS.includes(hour) &&
       random() < getDayProbability(EVENT_PROBABILITY, day);
@@ -109,7 +101,7 @@ export const createCalendarDay = ({ random }, day) => {
   });
   return {
     date: day.date,
-    eventCounts: scheduledMinutes.map(Math.sign),
+    eventCounts: scheduledMinutes.map(minutes => (minutes > 0 ? 1 : 0)),
     scheduledMinutes,
   };
 };

@@ -1,7 +1,18 @@
 /**
- * One item becomes at most one entry a day: near `hour`, for about `minutes`
- * (absent for a moment), with `probability`.
+ * An item becomes at most one entry a day.
+ *
+ * @typedef {object} RoutineItem
+ * @property {string} activityId
+ * @property {number} hour The typical start, in hours after midnight.
+ * @property {number} [minutes] The typical duration. A moment has none.
+ * @property {number} [variation] The largest deviation, as a fraction of `minutes`.
+ * @property {number} [probability] Of an entry on each day. The default is 1.
+ * @property {object} [values] Field values, by field id.
+ * @property {number} [speedKmh] Generates the distance and effort values instead.
+ * @property {string[]} [notes] Some entries have one of these.
+ * @property {boolean} [hasPause]
  */
+
 const SHARED_ITEMS = [
   { activityId: 'water', hour: 9.6, values: { amount: 500 } },
   {
