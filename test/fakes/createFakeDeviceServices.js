@@ -1,4 +1,3 @@
-import { createFakeWeatherSource } from '../../dev/fakeWeatherSource';
 import { createFakeAppState } from './fakeAppState';
 import { createFakeCalendarSource } from './fakeCalendarSource';
 import { createFakeClock } from './fakeClock';
@@ -14,6 +13,7 @@ import { createFakePurchaseStore } from './fakePurchaseStore';
 import { createFakeSplashScreen } from './fakeSplashScreen';
 import { createFakeSystemAppearance } from './fakeSystemAppearance';
 import { createFakeWatchConnection } from './fakeWatchConnection';
+import { createFakeWeatherSource } from './fakeWeatherSource';
 
 /** The fakes that tests and the preview share. Each exposes a mutable `state`. */
 export const createFakeDeviceServices = timeZone => {

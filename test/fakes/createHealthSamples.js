@@ -1,5 +1,10 @@
 import { range } from 'd3-array';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/durations';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  MINUTES_PER_HOUR,
+} from '../../src/domain/durations';
 import {
   getLocalDate,
   getLocalDay,
@@ -18,12 +23,18 @@ const STEPS_PER_FLOOR = 600;
 const EXERCISE_STEP_THRESHOLD = 800;
 const DAILY_READING_HOUR = 7;
 
-const BEDTIME_MINUTE = 22.5 * 60;
+const BEDTIME_MINUTE = 22.5 * MINUTES_PER_HOUR;
+const MAX_BEDTIME_DELAY_MINUTES = 60;
 const SLEEP_CYCLE_COUNT = 5;
 const STAGE_MINUTES = { light: 52, deep: 16, rem: 20 };
 
-/** Returns a repeatable number from 0 to 1 for the integer `seed`. */
-const getNoise = seed => Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
+const SINE_HASH = { frequency: 12.9898, amplitude: 43758.5453 };
+
+/** Returns a deterministic number from 0 to 1 for the integer `seed`. */
+const getNoise = seed => {
+  const wave = Math.sin(seed * SINE_HASH.frequency) * SINE_HASH.amplitude;
+  return Math.abs(wave) % 1;
+};
 
 /** Returns a number from -1 to 1 that drifts over about nine days. */
 const getDayVariation = dayNumber =>
@@ -36,7 +47,10 @@ const getMovementReadings = steps => ({
   floors: Math.round(steps / STEPS_PER_FLOOR),
 });
 
-/** Returns the readings of the hour that starts at `wallTime`, by HealthQuantity. */
+/**
+ * Returns the readings of the hour that starts at `wallTime`, by HealthQuantity.
+ * Each formula is a typical value plus amplitudes for `variation` and `noise`.
+ */
 export const createHourReadings = wallTime => {
   const dayNumber = Math.floor(wallTime / DAY_MS);
   const hour = Math.floor((wallTime % DAY_MS) / HOUR_MS);
@@ -68,7 +82,8 @@ const createNightSamples = day => {
   const lengthRatio = 1 + 0.2 * getDayVariation(dayNumber + 3);
   const bedtimeAt = getTimestampAtMinute(
     day,
-    BEDTIME_MINUTE + Math.round(60 * getNoise(dayNumber)),
+    BEDTIME_MINUTE +
+      Math.round(MAX_BEDTIME_DELAY_MINUTES * getNoise(dayNumber)),
   );
 
   let endAt = bedtimeAt;

@@ -17,12 +17,12 @@ export const createStorageFailures = () => {
       throw state[errorName];
     }
   };
-  const assertReadable = createAssertion('transactionError');
+  const assertTransactionAllowed = createAssertion('transactionError');
 
   const wrapDatabase = database => ({
     ...database,
     runTransaction: async callback => {
-      assertReadable();
+      assertTransactionAllowed();
       return state.isSuspended
         ? new Promise(() => {})
         : database.runTransaction(callback);

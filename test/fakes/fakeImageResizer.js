@@ -2,7 +2,7 @@ import { CACHE_DIRECTORY } from './fakeFileSystem';
 
 const OUTPUT_DIRECTORY = `${CACHE_DIRECTORY}/image-resizer`;
 
-// The worst encoder: it keeps all metadata, which the app must then remove.
+// This encoder keeps all metadata, so tests show that the app removes it.
 const copyImage = bytes => ({ bytes, width: 64, height: 48 });
 
 export const createFakeImageResizer = (fileSystem, encodeImage = copyImage) => {

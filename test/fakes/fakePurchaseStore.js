@@ -24,15 +24,15 @@ export const createFakePurchaseStore = () => {
     subscribeToPurchases: purchases.addListener,
   };
 
-  /** A slow `answer` describes the time of the call, so it can arrive stale. */
-  const sendAnswer = async (answer, errorCode = 'STORE_UNAVAILABLE') => {
+  /** `response` is computed before the delay, so a slow one can be stale. */
+  const sendResponse = async (response, errorCode = 'STORE_UNAVAILABLE') => {
     if (state.connection === 'unreachable') {
       throw new AppError(errorCode, 'state.connection is unreachable');
     }
     if (state.connection === 'slow') {
       await new Promise(resolve => setTimeout(resolve, SLOW_STORE_DELAY_MS));
     }
-    return answer;
+    return response;
   };
 
   const readOwnership = () => {
@@ -42,9 +42,12 @@ export const createFakePurchaseStore = () => {
 
   return {
     state,
-    getProduct: () => sendAnswer({ displayPrice: '€14.99' }),
+    getProduct: () => sendResponse({ displayPrice: '€14.99' }),
     buy: async () => {
-      const outcome = await sendAnswer(state.dialogOutcome, 'PURCHASE_FAILED');
+      const outcome = await sendResponse(
+        state.dialogOutcome,
+        'PURCHASE_FAILED',
+      );
       if (outcome === 'failed') {
         throw new AppError('PURCHASE_FAILED', 'state.dialogOutcome is failed');
       }
@@ -55,12 +58,12 @@ export const createFakePurchaseStore = () => {
       return createOwnership(outcome);
     },
     restore: () =>
-      sendAnswer(
+      sendResponse(
         state.dialogOutcome === 'cancelled'
           ? createOwnership('cancelled')
           : readOwnership(),
       ),
-    isOwned: () => sendAnswer(readOwnership()),
+    isOwned: () => sendResponse(readOwnership()),
     subscribeToChanges: changes.addListener,
   };
 };

@@ -51,6 +51,7 @@ export const createSqlJsDatabase = (connection, beforeCommit) => {
 
   return {
     runTransaction,
+    // The empty transaction resolves after every queued one.
     closeDatabase: () => runTransaction(async () => {}),
   };
 };
