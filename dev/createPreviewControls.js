@@ -18,7 +18,8 @@ export const createPreviewControls = services => {
     savedStates[serviceName] = { ...savedStates[serviceName], ...changes };
     localStorage.setItem(STORAGE_KEY, JSON.stringify(savedStates));
     Object.assign(services[serviceName].state, changes);
-    // On a phone these things change while the app is in the background.
+    // On a phone, permissions and device settings change while the app is in the
+    // background, so the app reads them again on foreground.
     services.appState.state.enterForeground();
   };
 

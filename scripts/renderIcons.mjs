@@ -16,6 +16,8 @@ const MONOCHROME_CSS = `${FOREGROUND_CSS} svg { filter: brightness(0) invert(1) 
 // `size` is the side of the image, and `padding` the margin inside it.
 const APPLE_ICON = { source: 'icon', size: 1024 };
 const ADAPTIVE_ICON = { source: 'icon', size: 108, padding: 18 };
+const NOTIFICATION_ICON = { source: 'notification-icon', size: 24 };
+const IOS_SPLASH = { source: 'splash-logo', size: 160 };
 const ANDROID_SPLASH = { source: 'splash-logo', size: 288, padding: 64 };
 
 const appleIcons = [
@@ -33,8 +35,7 @@ const appleIcons = [
 
 const iosSplashLogos = IOS_SCALES.flatMap(scale =>
   ['light', 'dark'].map(colorScheme => ({
-    source: 'splash-logo',
-    size: 160,
+    ...IOS_SPLASH,
     scale,
     colorScheme,
     path: `${IOS_CATALOG}/SplashLogo.imageset/${colorScheme}@${scale}x.png`,
@@ -44,7 +45,7 @@ const iosSplashLogos = IOS_SCALES.flatMap(scale =>
 const androidDrawables = [
   { ...ADAPTIVE_ICON, name: 'ic_launcher_foreground', css: FOREGROUND_CSS },
   { ...ADAPTIVE_ICON, name: 'ic_launcher_monochrome', css: MONOCHROME_CSS },
-  { name: 'ic_notification', source: 'notification-icon', size: 24 },
+  { ...NOTIFICATION_ICON, name: 'ic_notification' },
   { ...ANDROID_SPLASH, name: 'splash_logo' },
   { ...ANDROID_SPLASH, name: 'splash_logo', colorScheme: 'dark' },
 ].flatMap(({ name, ...image }) => {

@@ -1,5 +1,7 @@
 import { createFakeImageResizer } from '../../test/fakes/fakeImageResizer';
 
+const MAX_QUALITY = 100;
+
 const encodeWithCanvas = async (bytes, { maxSide, quality }) => {
   const bitmap = await createImageBitmap(new Blob([bytes]));
   const scale = Math.min(1, maxSide / Math.max(bitmap.width, bitmap.height));
@@ -10,7 +12,7 @@ const encodeWithCanvas = async (bytes, { maxSide, quality }) => {
   canvas.getContext('2d').drawImage(bitmap, 0, 0, width, height);
   const blob = await canvas.convertToBlob({
     type: 'image/jpeg',
-    quality: quality / 100,
+    quality: quality / MAX_QUALITY,
   });
   return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
 };

@@ -9,6 +9,8 @@ import {
 } from '../../test/fakes/sqlJsDatabase';
 
 const ITEM_PREFIX = 'item:';
+const SNAPSHOT_KEY = 'snapshot';
+const JOURNAL_KEY = 'journal';
 
 /**
  * IndexedDB holds a snapshot of the database and a journal of later writes, so
@@ -16,8 +18,9 @@ const ITEM_PREFIX = 'item:';
  */
 const loadConnection = async () => {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
-  const [snapshot, journal = []] = await getMany(['snapshot', 'journal']);
+  const [snapshot, journal = []] = await getMany([SNAPSHOT_KEY, JOURNAL_KEY]);
   const connection = new Database(snapshot);
+  // The journal does not list cascaded deletes, so the replay must repeat them.
   connection.run('PRAGMA foreign_keys = ON');
   journal.forEach(([sql, parameters]) =>
     executeStatement(connection, sql, parameters),
@@ -35,7 +38,7 @@ const removeItem = key => localStorage.removeItem(ITEM_PREFIX + key);
 export const createBrowserStorage = fileSystem => {
   const { state, assertOpenable, assertWritable, wrapDatabase } =
     createStorageFailures();
-  let opened = null;
+  let openHandles = null;
 
   const keyValueStorage = {
     getItem: key => JSON.parse(localStorage.getItem(ITEM_PREFIX + key)),
@@ -52,10 +55,10 @@ export const createBrowserStorage = fileSystem => {
     const { connection, journal } = await loadConnection();
     const database = createSqlJsDatabase(connection, async writes => {
       assertWritable();
-      await set('journal', [...journal, ...writes]);
+      await set(JOURNAL_KEY, [...journal, ...writes]);
       journal.push(...writes);
     });
-    opened = { connection, database };
+    openHandles = { connection, database };
     return {
       database: wrapDatabase(database),
       keyValueStorage,
@@ -65,13 +68,13 @@ export const createBrowserStorage = fileSystem => {
   };
 
   const closeStorage = async () => {
-    if (opened) {
-      const { connection, database } = opened;
-      opened = null;
+    if (openHandles) {
+      const { connection, database } = openHandles;
+      openHandles = null;
       await database.closeDatabase();
       await setMany([
-        ['snapshot', connection.export()],
-        ['journal', []],
+        [SNAPSHOT_KEY, connection.export()],
+        [JOURNAL_KEY, []],
       ]);
       connection.close();
     }
@@ -80,7 +83,7 @@ export const createBrowserStorage = fileSystem => {
   const eraseStorage = async () => {
     state.openError = null;
     listItemKeys().forEach(removeItem);
-    await delMany(['snapshot', 'journal']);
+    await delMany([SNAPSHOT_KEY, JOURNAL_KEY]);
     await fileSystem.deletePath(PHOTO_DIRECTORY);
   };
 

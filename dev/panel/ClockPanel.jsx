@@ -1,10 +1,12 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../src/domain/durations';
+
 const STEP_MINUTES = {
   '+1 min': 1,
   '+5 min': 5,
   '+25 min': 25,
-  '+1 hour': 60,
-  '+1 day': 1440,
-  '+14 days': 20160,
+  '+1 hour': MINUTES_PER_HOUR,
+  '+1 day': MINUTES_PER_DAY,
+  '+14 days': 14 * MINUTES_PER_DAY,
 };
 const TIME_ZONES = Intl.supportedValuesOf('timeZone');
 

@@ -4,11 +4,15 @@ import { useSimulatedWatch } from './useSimulatedWatch';
 const MALFORMED_MESSAGE = '{"version":1,"records":[{"id":';
 
 const ACTIONS = [
-  { label: 'Log', name: 'logMoment', states: ['stopped', 'running', 'paused'] },
-  { label: 'Start', name: 'startTimer', states: ['stopped'] },
-  { label: 'Pause', name: 'pauseTimer', states: ['running'] },
-  { label: 'Resume', name: 'resumeTimer', states: ['paused'] },
-  { label: 'Stop', name: 'stopTimer', states: ['running', 'paused'] },
+  {
+    label: 'Log',
+    name: 'logMoment',
+    timerStates: ['stopped', 'running', 'paused'],
+  },
+  { label: 'Start', name: 'startTimer', timerStates: ['stopped'] },
+  { label: 'Pause', name: 'pauseTimer', timerStates: ['running'] },
+  { label: 'Resume', name: 'resumeTimer', timerStates: ['paused'] },
+  { label: 'Stop', name: 'stopTimer', timerStates: ['running', 'paused'] },
 ];
 
 const WatchPanel = ({ services }) => {
@@ -52,11 +56,11 @@ const WatchPanel = ({ services }) => {
       ) : (
         <p>Add an activity on the phone first.</p>
       )}
-      {ACTIONS.map(({ label, name, states }) => (
+      {ACTIONS.map(({ label, name, timerStates }) => (
         <button
           key={name}
           type="button"
-          disabled={!states.includes(timerState)}
+          disabled={!timerStates.includes(timerState)}
           onClick={() => performAction(name, activity)}
         >
           {label}
