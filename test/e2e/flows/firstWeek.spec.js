@@ -1,13 +1,11 @@
 import { expect } from '@playwright/test';
 import {
-  chooseFiles,
-  PASSPHRASE,
-  readDownload,
-  submitExportForm,
-  unlockBackup,
-} from '../support/fileActions';
-import { fillInput } from '../support/fillInput';
+  downloadBackup,
+  openBackupOnNewInstallation,
+} from '../support/backupActions';
+import { saveEntrySheet } from '../support/entryActions';
 import {
+  fillInput,
   getButton,
   getControl,
   openApp,
@@ -15,16 +13,12 @@ import {
   setServiceState,
   test,
 } from '../support/fixtures';
+import { openGroupEditor } from '../support/groupActions';
 
 /** Fixes the clock at `time`, so that durations do not depend on the test's speed. */
 const setClock = async (page, time, timeZone = 'Europe/Berlin') => {
   await page.clock.setFixedTime(time);
   await setServiceState(page, 'clock', { timeZone });
-};
-
-const saveEntrySheet = async page => {
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 };
 
 /** Runs a timer until 06:50 on Tuesday, and leaves its entry sheet open. */
@@ -34,11 +28,6 @@ const runOvernightTimer = async (page, activityName, startTime) => {
   await getButton(page, `Stop ${activityName}`).waitFor();
   await setClock(page, '2027-01-12T06:50+01:00');
   await getButton(page, `Stop ${activityName}`).click();
-};
-
-const openGroupEditor = async (page, groupName) => {
-  await getButton(page, `Options for ${groupName}`).click();
-  await getButton(page, 'Edit group').click();
 };
 
 test.beforeEach(async ({ page }) => {
@@ -103,12 +92,9 @@ test('restores an overnight entry on a new installation after the backup reminde
   await saveEntrySheet(page);
   await setClock(page, '2027-01-26T09:00+01:00');
   await getButton(page, 'Back up now').click();
-  const backup = await readDownload(page, () => submitExportForm(page));
+  const backup = await downloadBackup(page);
 
-  await page.goto('/?scenario=fresh');
-  await getButton(page, 'I have a backup').click();
-  await chooseFiles(page, 'Choose a backup file', { 'backup.zip.age': backup });
-  await unlockBackup(page, PASSPHRASE);
+  await openBackupOnNewInstallation(page, backup);
   await getButton(page, 'Restore backup').click();
 
   await openTab(page, 'History');

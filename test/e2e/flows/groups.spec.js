@@ -1,6 +1,11 @@
 import { expect } from '@playwright/test';
-import { fillInput } from '../support/fillInput';
-import { getButton, getControl, openApp, test } from '../support/fixtures';
+import {
+  fillInput,
+  getButton,
+  getControl,
+  openApp,
+  test,
+} from '../support/fixtures';
 
 test('a group created in the editor persists across a reload', async ({
   page,

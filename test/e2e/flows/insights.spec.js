@@ -4,15 +4,16 @@ import {
   dragAcrossChart,
   getChart,
   openSampleCharts,
-  scrollDownTo,
 } from '../support/insights';
+import { scrollDownTo } from '../support/scrolling';
 
 const CHART_TITLES = ['Focus time', 'Sleep', 'Temperature'];
 const FIFTH_JANUARY_FRACTION = 0.61;
+const FIFTH_JANUARY_TOUCH_DELTA_X = 36;
 const FIFTH_JANUARY_TEXT = /^Tuesday 5 January: /;
 const TOUCH_STEP_COUNT = 10;
 
-/** Drags a finger by `deltaX` and `deltaY` from the centre of the chart called `title`. */
+/** Dispatches a touch drag by `deltaX` and `deltaY` from the centre of the chart called `title`. */
 const dragWithTouch = async (page, title, { deltaX, deltaY }) => {
   const { x, y, width, height } = await getChart(page, title).boundingBox();
   const session = await page.context().newCDPSession(page);
@@ -53,7 +54,10 @@ test('a drag on one chart moves the cursors of all charts to the same timestamp'
 test('a chart that is scrolled into view shows the timestamp of a touch drag', async ({
   page,
 }) => {
-  await dragWithTouch(page, 'Sleep', { deltaX: 36, deltaY: 0 });
+  await dragWithTouch(page, 'Sleep', {
+    deltaX: FIFTH_JANUARY_TOUCH_DELTA_X,
+    deltaY: 0,
+  });
 
   await scrollDownTo(page, getChart(page, 'Steps'));
 
@@ -63,7 +67,7 @@ test('a chart that is scrolled into view shows the timestamp of a touch drag', a
   );
 });
 
-test('a vertical drag on a chart scrolls the list and leaves the cursor', async ({
+test('a vertical drag on a chart scrolls the list without moving the cursor', async ({
   page,
 }) => {
   await dragWithTouch(page, 'Temperature', { deltaX: 4, deltaY: -320 });

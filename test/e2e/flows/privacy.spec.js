@@ -1,13 +1,14 @@
 import { expect } from '@playwright/test';
 import { JPEG_WITH_LOCATION } from '../../support/jpegFixtures';
+import { downloadBackup, openYourDataRow } from '../support/backupActions';
+import { logCoffeeWithPhoto } from '../support/entryActions';
 import {
-  logCoffeeWithPhoto,
-  openYourDataRow,
-  readDownload,
-  submitExportForm,
-} from '../support/fileActions';
-import { fillInput } from '../support/fillInput';
-import { getButton, openApp, openTab, test } from '../support/fixtures';
+  fillInput,
+  getButton,
+  openApp,
+  openTab,
+  test,
+} from '../support/fixtures';
 
 test('the free features make no request outside their own origin', async ({
   page,
@@ -38,10 +39,11 @@ test('the free features make no request outside their own origin', async ({
   await getButton(page, 'Back').click();
   await openTab(page, 'Insights');
   await openYourDataRow(page, 'Export a backup');
-  await readDownload(page, () => submitExportForm(page));
+  await downloadBackup(page);
   await getButton(page, 'Done').click();
 
   expect([...requestedOrigins]).toEqual([baseURL]);
-  // The preview's weather source is a fake, so its calls appear only in the log.
+  // The preview's weather source is a fake, so its calls appear only in the app's
+  // network log.
   await expect(getButton(page, 'Nothing this week')).toBeVisible();
 });

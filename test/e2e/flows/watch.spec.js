@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { getButton, openApp, test } from '../support/fixtures';
 
 // The dev panel appears only beside the phone frame of a wide window.
-test.use({ viewport: { width: 1280, height: 900 }, isMobile: false });
+test.use({ viewport: { width: 1280, height: 900 } });
 
 test('a timer started on a disconnected watch appears on reconnection', async ({
   page,

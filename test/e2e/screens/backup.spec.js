@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
+import { MINUTES_PER_DAY } from '../../../src/domain/durations';
 import { BASELINE_JPEG } from '../../support/jpegFixtures';
-import { captureScreen } from '../support/captureScreen';
 import {
-  chooseFiles,
   fillPassphrase,
   openYourDataRow,
   PASSPHRASE,
   submitExportForm,
-  suspendFileOperation,
   unlockBackup,
-} from '../support/fileActions';
+} from '../support/backupActions';
+import { captureScreen } from '../support/captureScreen';
+import { chooseFiles, suspendFileOperation } from '../support/fileActions';
 import {
   advanceClock,
   getButton,
@@ -18,9 +18,7 @@ import {
   test,
 } from '../support/fixtures';
 
-const FIFTEEN_DAYS_IN_MINUTES = 15 * 24 * 60;
-
-test('export', async ({ page }) => {
+test('each step of an export is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await openYourDataRow(page, 'Export entries as CSV');
   await captureScreen(page, 'backup-csv-warning');
@@ -51,7 +49,7 @@ test('export', async ({ page }) => {
   await captureScreen(page, 'backup-export-saved');
 });
 
-test('import', async ({ page }) => {
+test('each step of an import is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await openYourDataRow(page, 'Restore from a backup');
   await captureScreen(page, 'backup-import-intro');
@@ -79,11 +77,11 @@ test('import', async ({ page }) => {
   await captureScreen(page, 'backup-import-confirmation');
 });
 
-test('reminder', async ({ page }) => {
+test('the backup reminder is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Log Coffee').click();
   await getButton(page, 'Save').click();
-  await advanceClock(page, FIFTEEN_DAYS_IN_MINUTES);
+  await advanceClock(page, 15 * MINUTES_PER_DAY);
   await getButton(page, 'Back up now').scrollIntoViewIfNeeded();
   await captureScreen(page, 'backup-reminder');
 });

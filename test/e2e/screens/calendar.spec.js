@@ -7,15 +7,14 @@ import {
   setServiceState,
   test,
 } from '../support/fixtures';
+import { scrollToCenter } from '../support/scrolling';
 
 const captureSection = async (page, text, name) => {
-  await page
-    .getByText(text, { exact: true })
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(page.getByText(text, { exact: true }));
   await captureScreen(page, name);
 };
 
-test('events and tracking', async ({ page }) => {
+test('tracking a calendar event is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await openTab(page, 'Settings');
   await getButton(page, 'Calendars').click();
@@ -38,7 +37,9 @@ test('events and tracking', async ({ page }) => {
   await captureScreen(page, 'calendar-track-invalid');
 });
 
-test('permission, empty and error states', async ({ page }) => {
+test('each calendar permission, empty and error state is accessible', async ({
+  page,
+}) => {
   const setCalendarState = changes =>
     setServiceState(page, 'calendarSource', changes);
   await openApp(page, 'scenario=empty');

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { MINUTES_PER_HOUR } from '../../../src/domain/durations';
 import { captureScreen } from '../support/captureScreen';
 import {
   advanceClock,
@@ -40,7 +41,7 @@ const scrollToEnd = page =>
     .last()
     .scrollIntoViewIfNeeded();
 
-test('two days', async ({ page }) => {
+test('a comparison of two days is accessible', async ({ page }) => {
   await openCompare(page, 'sample');
   await openPicker(page, 'Activity');
   await captureScreen(page, 'compare-activity-picker');
@@ -54,16 +55,18 @@ test('two days', async ({ page }) => {
   await captureScreen(page, 'compare-days-same');
 });
 
-test('early and late cut-offs on a 12-hour clock', async ({ page }) => {
+test('a comparison with an early or late cut-off on a 12-hour clock is accessible', async ({
+  page,
+}) => {
   await openCompare(page, 'sample', '2027-01-14T01:30+01:00');
   await setServiceState(page, 'locale', { uses24HourClock: false });
   await page.getByText('Nothing changed much').scrollIntoViewIfNeeded();
   await captureScreen(page, 'compare-days-early-unchanged');
-  await advanceClock(page, 21 * 60);
+  await advanceClock(page, 21 * MINUTES_PER_HOUR);
   await captureScreen(page, 'compare-days-late');
 });
 
-test('two activities', async ({ page }) => {
+test('a comparison of two activities is accessible', async ({ page }) => {
   await openCompare(page, 'sample');
   await getControl(page, 'radio', 'Two activities').click();
   await page.getByText('How they differ').waitFor();
@@ -76,7 +79,7 @@ test('two activities', async ({ page }) => {
   await captureScreen(page, 'compare-activities-same');
 });
 
-test('long names', async ({ page }) => {
+test('a comparison with long names is accessible', async ({ page }) => {
   await openCompare(page, 'crowded');
   await pickActivity(page, 'Activity', LONG_TIMED_NAME);
   await captureScreen(page, 'compare-days-crowded');
@@ -104,7 +107,7 @@ test('a pressed difference scrolls its chart into view', async ({ page }) => {
   await expect(getButton(page, 'Activity: Weeding')).toBeInViewport();
 });
 
-test('no activities', async ({ page }) => {
+test('Compare without activities is accessible', async ({ page }) => {
   await openCompare(page, 'empty');
   await page.getByText('Nothing to compare yet').waitFor();
   await captureScreen(page, 'compare-empty');

@@ -7,18 +7,16 @@ import {
   setServiceState,
   test,
 } from '../support/fixtures';
+import { scrollToTop } from '../support/scrolling';
 
-const openToday = async page => {
+const openTodayTimeline = async page => {
   await getButton(page, 'Open today’s timeline').click();
   await getButton(page, 'Previous day').waitFor();
 };
 
-const scrollToTop = locator =>
-  locator.evaluate(element => element.scrollIntoView());
-
-test('an ordinary day', async ({ page }) => {
+test('an ordinary day is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
-  await openToday(page);
+  await openTodayTimeline(page);
   await expect(page.getByRole('button', { name: /Running$/ })).toBeInViewport();
   await captureScreen(page, 'day-today');
 
@@ -32,12 +30,14 @@ test('an ordinary day', async ({ page }) => {
   await captureScreen(page, 'day-totals');
 });
 
-test('entry statuses', async ({ page }) => {
+test('a day with auto-stopped, planned or other-zone entries is accessible', async ({
+  page,
+}) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Start Run').click();
   await getButton(page, 'Stop Run').waitFor();
   await advanceClock(page, 200);
-  await openToday(page);
+  await openTodayTimeline(page);
   await captureScreen(page, 'day-auto-stopped');
 
   // Entries that end after the earlier clock time are drawn as planned.
@@ -49,9 +49,9 @@ test('entry statuses', async ({ page }) => {
   await captureScreen(page, 'day-other-zone');
 });
 
-test('a crowded day', async ({ page }) => {
+test('a crowded day is accessible', async ({ page }) => {
   await openApp(page, 'scenario=crowded');
-  await openToday(page);
+  await openTodayTimeline(page);
   await captureScreen(page, 'day-crowded');
 
   await getButton(page, 'Previous day').click();
@@ -64,16 +64,18 @@ test('a crowded day', async ({ page }) => {
   await captureScreen(page, 'day-cluster');
 });
 
-for (const [name, nextDate] of [
-  ['23-hours', '2027-03-29'],
-  ['25-hours', '2026-10-26'],
+for (const [hourCount, nextDate] of [
+  [23, '2027-03-29'],
+  [25, '2026-10-26'],
 ]) {
-  test(`a daylight-saving day of ${name}`, async ({ page }) => {
+  test(`a daylight-saving day of ${hourCount} hours is accessible`, async ({
+    page,
+  }) => {
     await openApp(page, 'scenario=sample', `${nextDate}T12:00Z`);
-    await openToday(page);
+    await openTodayTimeline(page);
     await getButton(page, 'Previous day').click();
     await page.getByText(/^The clocks go/).waitFor();
     await page.getByText('00:00', { exact: true }).scrollIntoViewIfNeeded();
-    await captureScreen(page, `day-${name}`);
+    await captureScreen(page, `day-${hourCount}-hours`);
   });
 }

@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { getButton, getControl, openApp, test } from '../support/fixtures';
 
-test('entry detail', async ({ page }) => {
+test('editing an entry is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Easy 5 km').click();
   await getControl(page, 'radio', '15 min ago').click();
@@ -21,7 +21,7 @@ test('entry detail', async ({ page }) => {
   await captureScreen(page, 'entry-delete-confirmation');
 });
 
-test('a new entry', async ({ page }) => {
+test('adding a past entry is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Options for Work').click();
   await getButton(page, 'Add a forgotten entry').click();

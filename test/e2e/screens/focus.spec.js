@@ -1,13 +1,14 @@
 import { captureScreen } from '../support/captureScreen';
 import {
   advanceClock,
+  fillInput,
   getButton,
-  getControl,
   openApp,
   openTab,
   setServiceState,
   test,
 } from '../support/fixtures';
+import { scrollToTop } from '../support/scrolling';
 
 const START_TIME = '2027-01-14T08:00+01:00';
 
@@ -17,9 +18,6 @@ const openFocusTab = async (page, scenario) => {
   await page.clock.setFixedTime('2027-01-14T08:05+01:00');
   await openTab(page, 'Focus');
 };
-
-const fillField = (page, label, text) =>
-  getControl(page, 'textbox', label).fill(text);
 
 const completeSession = async page => {
   await getButton(page, 'Start focus').click();
@@ -35,11 +33,11 @@ const skipBreak = async page => {
 };
 
 const captureNotice = async (page, buttonName, name) => {
-  await getButton(page, buttonName).evaluate(button => button.scrollIntoView());
+  await scrollToTop(getButton(page, buttonName));
   await captureScreen(page, name);
 };
 
-test('focus phases', async ({ page }) => {
+test('each focus phase is accessible', async ({ page }) => {
   await openFocusTab(page, 'sample');
   await completeSession(page);
   await captureScreen(page, 'focus-short-break');
@@ -58,16 +56,16 @@ test('focus phases', async ({ page }) => {
   await captureScreen(page, 'focus-activity-picker');
 });
 
-test('focus goal', async ({ page }) => {
+test('setting and reaching a focus goal is accessible', async ({ page }) => {
   await openFocusTab(page, 'sample');
   await getButton(page, 'Goal and durations').click();
   await captureScreen(page, 'focus-settings');
 
-  await fillField(page, 'Sessions a day', '21');
+  await fillInput(page, 'Sessions a day', '21');
   await captureScreen(page, 'focus-settings-invalid');
 
-  await fillField(page, 'Sessions a day', '2');
-  await fillField(page, 'Long break every', '2');
+  await fillInput(page, 'Sessions a day', '2');
+  await fillInput(page, 'Long break every', '2');
   await getButton(page, 'Save').click();
   await completeSession(page);
   await skipBreak(page);
@@ -78,7 +76,9 @@ test('focus goal', async ({ page }) => {
   await captureScreen(page, 'focus-goal-reached');
 });
 
-test('focus notices and limits', async ({ page }) => {
+test('Focus with notices and maximum values is accessible', async ({
+  page,
+}) => {
   await openFocusTab(page, 'empty');
   await captureScreen(page, 'focus-idle');
 
@@ -93,13 +93,13 @@ test('focus notices and limits', async ({ page }) => {
 
   await setServiceState(page, 'notifier', { allowsExactAlarms: true });
   await getButton(page, 'Goal and durations').click();
-  await fillField(
+  await fillInput(
     page,
     'Goal name',
     'Literature review and methodology drafts',
   );
-  await fillField(page, 'Sessions a day', '20');
-  await fillField(page, 'Focus session', '90');
+  await fillInput(page, 'Sessions a day', '20');
+  await fillInput(page, 'Focus session', '90');
   await getButton(page, 'Save').click();
   await getButton(page, 'Start focus').click();
   await captureScreen(page, 'focus-crowded');

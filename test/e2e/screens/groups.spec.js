@@ -1,12 +1,13 @@
 import { captureScreen } from '../support/captureScreen';
-import { fillInput } from '../support/fillInput';
 import {
+  fillInput,
   getButton,
   getControl,
   openApp,
   openTab,
   test,
 } from '../support/fixtures';
+import { openGroupEditor } from '../support/groupActions';
 
 const LONG_GROUP_NAME = 'Neighbourhood community garden committee';
 
@@ -16,10 +17,9 @@ const clickButtons = async (page, names) => {
   }
 };
 
-const openEditor = (page, groupName) =>
-  clickButtons(page, [`Options for ${groupName}`, 'Edit group']);
-
-test('first group', async ({ page }) => {
+test('creating and archiving the first group is accessible', async ({
+  page,
+}) => {
   await openApp(page, 'scenario=empty');
   await captureScreen(page, 'groups-first');
 
@@ -34,7 +34,7 @@ test('first group', async ({ page }) => {
   await captureScreen(page, 'groups-discard');
 
   await clickButtons(page, ['Keep editing', 'Save']);
-  await openEditor(page, 'Rest');
+  await openGroupEditor(page, 'Rest');
   await clickButtons(page, ['Archive group', 'Archive']);
   await captureScreen(page, 'groups-all-archived');
 
@@ -42,9 +42,9 @@ test('first group', async ({ page }) => {
   await captureScreen(page, 'groups-archive-empty');
 });
 
-test('activities and fields', async ({ page }) => {
+test('editing activities and fields is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
-  await openEditor(page, 'Movement');
+  await openGroupEditor(page, 'Movement');
   await captureScreen(page, 'groups-editor');
 
   await getButton(page, 'Run').click();
@@ -63,9 +63,11 @@ test('activities and fields', async ({ page }) => {
   await captureScreen(page, 'groups-field-invalid');
 });
 
-test('quick actions and deletion', async ({ page }) => {
+test('the group editor with its quick action and delete dialogs is accessible', async ({
+  page,
+}) => {
   await openApp(page, 'scenario=sample');
-  await openEditor(page, 'Food and drink');
+  await openGroupEditor(page, 'Food and drink');
   await getButton(page, 'Flat white').click();
   await captureScreen(page, 'groups-quick-action');
 
@@ -76,21 +78,23 @@ test('quick actions and deletion', async ({ page }) => {
   await captureScreen(page, 'groups-quick-action-limit');
 });
 
-test('40-character names', async ({ page }) => {
+test('managing groups with 40-character names is accessible', async ({
+  page,
+}) => {
   await openApp(page, 'scenario=crowded');
   await clickButtons(page, ['Options for Work', 'Reorder groups']);
   await captureScreen(page, 'groups-reorder');
 
   await getButton(page, 'Back').click();
-  await openEditor(page, 'Medicine');
+  await openGroupEditor(page, 'Medicine');
   await clickButtons(page, [
     'Vitamin D with breakfast on winter days!',
     'Remove',
     'Save',
   ]);
-  await openEditor(page, 'Movement');
+  await openGroupEditor(page, 'Movement');
   await clickButtons(page, ['Distance', 'Remove', 'Save']);
-  await openEditor(page, LONG_GROUP_NAME);
+  await openGroupEditor(page, LONG_GROUP_NAME);
   await getButton(page, 'Reorder Activities').click();
   await captureScreen(page, 'groups-editor-crowded');
 

@@ -8,7 +8,7 @@ import {
   test,
 } from '../support/fixtures';
 
-test('History and Search with records', async ({ page }) => {
+test('History with records and its search is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await openTab(page, 'History');
   await getButton(page, 'Previous month').waitFor();
@@ -35,7 +35,7 @@ test('History and Search with records', async ({ page }) => {
   await captureScreen(page, 'search-empty');
 });
 
-test('History without records', async ({ page }) => {
+test('History without records is accessible', async ({ page }) => {
   await openApp(page, 'scenario=empty');
   await openTab(page, 'History');
   await page.getByText('No hours logged').waitFor();

@@ -11,8 +11,8 @@ import {
   dragAcrossChart,
   getChart,
   openSampleCharts,
-  scrollDownTo,
 } from '../support/insights';
+import { scrollDownTo } from '../support/scrolling';
 
 const DEFAULT_CHART_TITLES = ['Hours logged', 'Moments', 'Focus time'];
 
@@ -37,7 +37,7 @@ const toggleChart = async (page, title) => {
   await chartSwitch.click();
 };
 
-test('each range', async ({ page }) => {
+test('each chart range is accessible', async ({ page }) => {
   await openSampleCharts(page);
   await dragAcrossChart(page, 'Focus time', 0.3, 0.6);
   await captureScreen(page, 'insights-month');
@@ -49,7 +49,7 @@ test('each range', async ({ page }) => {
   await captureScreen(page, 'insights-day');
 });
 
-test('the charts further down', async ({ page }) => {
+test('each section of charts is accessible', async ({ page }) => {
   await openSampleCharts(page);
   await scrollDownTo(page, getChart(page, 'Sessions ended early'));
   await captureScreen(page, 'insights-charts-focus');
@@ -59,7 +59,7 @@ test('the charts further down', async ({ page }) => {
   await captureScreen(page, 'insights-charts-weather');
 });
 
-test('sources without data', async ({ page }) => {
+test('a chart whose source has no data is accessible', async ({ page }) => {
   await openSampleCharts(page);
   await setServiceState(page, 'weatherSource', { outcome: 'unreachable' });
   await selectRange(page, '3 months');
@@ -84,7 +84,7 @@ test('sources without data', async ({ page }) => {
   await captureScreen(page, 'insights-error-and-loading');
 });
 
-test('a new user', async ({ page }) => {
+test('Insights without records is accessible', async ({ page }) => {
   await openApp(page, 'scenario=empty&pro=1');
   await openTab(page, 'Insights');
   await waitForText(page, 'Nothing to chart yet');
@@ -107,7 +107,7 @@ test('a new user', async ({ page }) => {
   await captureScreen(page, 'insights-not-connected');
 });
 
-test('crowded custom charts', async ({ page }) => {
+test('Insights with many custom charts is accessible', async ({ page }) => {
   await openApp(page, 'scenario=crowded&pro=1');
   await openTab(page, 'Insights');
   await getButton(page, 'Edit charts').click();

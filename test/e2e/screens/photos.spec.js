@@ -11,7 +11,7 @@ const choosePhotos = (page, photoCount) => {
   return chooseFiles(page, 'Choose from library', Object.fromEntries(files));
 };
 
-test('photos', async ({ page }) => {
+test('each state of the photo input is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Log Coffee').click();
   await getButton(page, 'Add a photo').click();

@@ -9,6 +9,7 @@ import {
   test,
 } from '../support/fixtures';
 import { dragAcrossChart, getChart } from '../support/insights';
+import { scrollToCenter } from '../support/scrolling';
 
 const BUY_LABEL = 'Buy Pro for €14.99';
 
@@ -29,10 +30,7 @@ const captureWithText = async (page, text, name) => {
 /** Ends a slow store call or the current toast. */
 const expireTimeouts = page => page.clock.fastForward(SLOW_STORE_DELAY_MS);
 
-const scrollToCenter = locator =>
-  locator.evaluate(element => element.scrollIntoView({ block: 'center' }));
-
-test('locked preview', async ({ page }) => {
+test('the locked Insights preview is accessible', async ({ page }) => {
   await openTabAsFreeUser(page, 'Insights');
   await expect(getButton(page, BUY_LABEL)).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'purchase-preview');
@@ -45,7 +43,7 @@ test('locked preview', async ({ page }) => {
   await captureScreen(page, 'purchase-features');
 });
 
-test('purchase outcomes', async ({ page }) => {
+test('each purchase outcome is accessible', async ({ page }) => {
   await openTabAsFreeUser(page, 'Insights', { dialogOutcome: 'cancelled' });
   await getButton(page, BUY_LABEL).click();
   await captureWithText(page, 'Purchase cancelled', 'cancelled');
@@ -65,7 +63,9 @@ test('purchase outcomes', async ({ page }) => {
   await captureWithText(page, 'Pro is no longer active', 'refunded');
 });
 
-test('unreachable and slow store', async ({ page }) => {
+test('the offer with an unreachable or slow store is accessible', async ({
+  page,
+}) => {
   await openTabAsFreeUser(page, 'Insights', { connection: 'unreachable' });
   await captureWithText(page, 'Can’t reach the store', 'unavailable');
 
@@ -77,7 +77,7 @@ test('unreachable and slow store', async ({ page }) => {
   await captureWithText(page, 'Waiting for the store', 'buying');
 });
 
-test('Settings', async ({ page }) => {
+test('each Pro state in Settings is accessible', async ({ page }) => {
   await openTabAsFreeUser(page, 'Settings');
   await captureWithText(page, BUY_LABEL, 'settings-offer');
 

@@ -21,7 +21,7 @@ const QUERY_STATES = [
 ];
 
 for (const { stateName, storageState, control } of QUERY_STATES) {
-  test(`tabs in their ${stateName} state`, async ({ page }) => {
+  test(`the ${stateName} state of each tab is accessible`, async ({ page }) => {
     await openApp(page, 'scenario=empty&pro=1');
     await page.getByText('Create your first group').waitFor();
     await setServiceState(page, 'storage', storageState);

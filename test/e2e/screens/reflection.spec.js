@@ -3,7 +3,7 @@ import { getButton, openApp, test } from '../support/fixtures';
 
 const TEXT = 'Ran before sunrise and the outline came together in one sitting.';
 
-test('the reflection editor', async ({ page }) => {
+test('the reflection editor is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Open today’s timeline').click();
   await getButton(page, 'Add a reflection').click();

@@ -8,7 +8,7 @@ import {
   test,
 } from '../support/fixtures';
 
-test('onboarding', async ({ page }) => {
+test('each onboarding page is accessible', async ({ page }) => {
   await openApp(page, 'scenario=fresh');
   await captureScreen(page, 'onboarding-privacy');
   await getButton(page, 'Continue').click();
@@ -18,7 +18,9 @@ test('onboarding', async ({ page }) => {
   await captureScreen(page, 'onboarding-permissions');
 });
 
-test('settings, permissions, disclaimer and licences', async ({ page }) => {
+test('Settings with its information screens is accessible', async ({
+  page,
+}) => {
   await openApp(page, 'scenario=sample');
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings');
@@ -43,7 +45,9 @@ test('settings, permissions, disclaimer and licences', async ({ page }) => {
   await captureScreen(page, 'settings-licence-text');
 });
 
-test('your data, erase and lock', async ({ page }) => {
+test('Your data with erasing and the app lock is accessible', async ({
+  page,
+}) => {
   await openApp(page, 'scenario=sample');
   await openTab(page, 'Settings');
   await getButton(page, 'Your data').click();
@@ -62,7 +66,7 @@ test('your data, erase and lock', async ({ page }) => {
   await captureScreen(page, 'your-data-locked');
 });
 
-test('weather source', async ({ page }) => {
+test('choosing a weather source is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await setServiceState(page, 'locationSource', { permissionStatus: 'denied' });
   await openTab(page, 'Settings');
@@ -74,7 +78,7 @@ test('weather source', async ({ page }) => {
   await captureScreen(page, 'weather-city-results');
 });
 
-test('network log', async ({ page }) => {
+test('the network log is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample&pro=1');
   await openTab(page, 'Insights');
   await page.getByText('Lisbon').first().waitFor();
@@ -84,7 +88,7 @@ test('network log', async ({ page }) => {
   await captureScreen(page, 'your-data-network-log');
 });
 
-test('recovery', async ({ page }) => {
+test('the recovery screen is accessible', async ({ page }) => {
   await openApp(page, 'scenario=empty');
   await setServiceState(page, 'storage', {
     openError: { code: 'STORAGE_KEY_MISSING' },

@@ -8,12 +8,13 @@ import {
   setServiceState,
   test,
 } from '../support/fixtures';
+import { scrollToCenter } from '../support/scrolling';
 
 const BACKDROP_POSITION = { position: { x: 10, y: 10 } };
 
 const closeSheet = page => getButton(page, 'Close').click(BACKDROP_POSITION);
 
-test('Today with timers and menus', async ({ page }) => {
+test('Today with timers and menus is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Log Coffee').waitFor();
   await captureScreen(page, 'today-sample');
@@ -34,7 +35,7 @@ test('Today with timers and menus', async ({ page }) => {
   await captureScreen(page, 'today-group-menu');
 });
 
-test('the entry sheet', async ({ page }) => {
+test('the entry sheet is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Flat white').click();
   await getButton(page, 'Undo').waitFor();
@@ -53,7 +54,7 @@ test('the entry sheet', async ({ page }) => {
   await captureScreen(page, 'today-sheet-write-error');
 });
 
-test('entries that need details', async ({ page }) => {
+test('an entry that needs details is accessible', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Log Walk').click();
   await getButton(page, 'Start a timer instead').waitFor();
@@ -75,13 +76,11 @@ test('entries that need details', async ({ page }) => {
   await captureScreen(page, 'entry-auto-stopped');
 });
 
-test('a crowded Today', async ({ page }) => {
+test('a crowded Today is accessible', async ({ page }) => {
   await openApp(page, 'scenario=crowded');
   await getButton(page, 'Log Coffee').waitFor();
   await captureScreen(page, 'today-crowded');
 
-  await getButton(page, 'Log Weeding').evaluate(button =>
-    button.scrollIntoView({ block: 'center' }),
-  );
+  await scrollToCenter(getButton(page, 'Log Weeding'));
   await captureScreen(page, 'today-crowded-groups');
 });

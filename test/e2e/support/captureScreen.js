@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { MIN_TOUCH_TARGET } from '../../../src/constants/layout';
 
+const STABILITY_POLLING = { intervals: [100], timeout: 60000 };
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=switch], [role=tab]';
@@ -41,15 +42,12 @@ const listSmallControls = page =>
 const saveStableScreenshot = async (page, path) => {
   let previousImage = Buffer.alloc(0);
   await expect
-    .poll(
-      async () => {
-        const image = await page.screenshot({ path, animations: 'disabled' });
-        const isStable = image.equals(previousImage);
-        previousImage = image;
-        return isStable;
-      },
-      { intervals: [100], timeout: 60000 },
-    )
+    .poll(async () => {
+      const image = await page.screenshot({ path, animations: 'disabled' });
+      const isStable = image.equals(previousImage);
+      previousImage = image;
+      return isStable;
+    }, STABILITY_POLLING)
     .toBe(true);
 };
 

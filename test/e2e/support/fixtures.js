@@ -1,5 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+const DEFAULT_START_TIME = '2027-01-14T14:30+01:00';
+const LAUNCH_TIMEOUT_MS = 120000;
+
 /** Every test fails on a console error or an uncaught exception. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
@@ -15,17 +18,23 @@ export const test = baseTest.extend({
   },
 });
 
-/** Opens the preview with `query`, on a clock that runs on from `time`. */
-export const openApp = async (page, query, time = '2027-01-14T14:30+01:00') => {
+/** Opens the preview with `query`, and a running clock that starts at `time`. */
+export const openApp = async (page, query, time = DEFAULT_START_TIME) => {
   await page.clock.install({ time });
   await page.goto(`/?${query}`);
-  await page.getByRole('heading').first().waitFor({ timeout: 120000 });
+  await page
+    .getByRole('heading')
+    .first()
+    .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 };
 
 export const getControl = (page, role, name) =>
   page.getByRole(role, { name, exact: true });
 
 export const getButton = (page, name) => getControl(page, 'button', name);
+
+export const fillInput = (page, label, text) =>
+  getControl(page, 'textbox', label).fill(text);
 
 export const openTab = (page, name) => getControl(page, 'tab', name).click();
 

@@ -1,7 +1,6 @@
-import { expect } from '@playwright/test';
 import { openApp, openTab } from './fixtures';
 
-const SCROLL_STEP = 170;
+const DRAG_STEP_COUNT = 8;
 
 export const getChart = (page, title) =>
   page.getByRole('slider', { name: new RegExp(`^${title} chart`) });
@@ -22,19 +21,8 @@ export const dragAcrossChart = async (
   const { x, y, width, height } = await getChart(page, title).boundingBox();
   await page.mouse.move(x + width * fromFraction, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width * toFraction, y + height / 2, { steps: 8 });
+  await page.mouse.move(x + width * toFraction, y + height / 2, {
+    steps: DRAG_STEP_COUNT,
+  });
   await page.mouse.up();
-};
-
-/** The lists are virtualised, so `locator` can match nothing before it is near. */
-export const scrollDownTo = async (page, locator) => {
-  const { width, height } = page.viewportSize();
-  await page.mouse.move(width / 2, height / 2);
-  await expect(async () => {
-    await page.mouse.wheel(0, SCROLL_STEP);
-    expect(await locator.count()).toBe(1);
-  }).toPass({ intervals: [20] });
-  await locator.evaluate(element =>
-    element.scrollIntoView({ block: 'center' }),
-  );
 };

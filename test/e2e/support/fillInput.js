@@ -1,4 +1,0 @@
-import { getControl } from './fixtures';
-
-export const fillInput = (page, label, text) =>
-  getControl(page, 'textbox', label).fill(text);
