@@ -116,5 +116,11 @@ export const SERVICE_STATE_CONTROLS = {
       property: 'usesMetricSystem',
       options: { metric: true, imperial: false },
     },
+    {
+      title: 'Temperature',
+      serviceName: 'locale',
+      property: 'temperatureUnit',
+      options: getNamedOptions('celsius', 'fahrenheit'),
+    },
   ],
 };
