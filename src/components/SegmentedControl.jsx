@@ -5,23 +5,24 @@ import Touchable from './Touchable';
 // With more, the longest title would not fit an equal share of a small phone.
 const MAX_EQUAL_SEGMENT_COUNT = 3;
 
-/** @param {{ options: Array<{ value: string, title: string }> }} props */
-const SegmentedControl = ({ label, options, value, onChange }) => (
+/** Selects one of the strings in `options`. `getTitle(option)` returns its text. */
+const SegmentedControl = ({ label, options, getTitle, value, onChange }) => (
   <View
     role="radiogroup"
     aria-label={label}
     className="flex-row rounded-full bg-surfaceVariant px-1"
   >
     {options.map(option => {
-      const isSelected = option.value === value;
+      const isSelected = option === value;
+      const title = getTitle(option);
       return (
         <Touchable
-          key={option.value}
+          key={option}
           role="radio"
-          label={option.title}
+          label={title}
           aria-checked={isSelected}
           className={`min-h-[44px] flex-row py-1 ${options.length > MAX_EQUAL_SEGMENT_COUNT ? 'shrink grow' : 'flex-1'}`}
-          onPress={() => onChange(option.value)}
+          onPress={() => onChange(option)}
         >
           <View
             className={`shrink grow justify-center rounded-full py-1 ${isSelected ? 'bg-surface' : 'bg-surfaceVariant'}`}
@@ -33,7 +34,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => (
               maxFontSizeMultiplier={1.3}
               className="text-center"
             >
-              {option.title}
+              {title}
             </AppText>
           </View>
         </Touchable>

@@ -27,10 +27,8 @@ const EditChartsScreen = () => {
           <View className="px-4 pb-2 pt-1">
             <SegmentedControl
               label={t('insights.editor.modeLabel')}
-              options={MODES.map(value => ({
-                value,
-                title: t(`insights.editor.modes.${value}`),
-              }))}
+              options={MODES}
+              getTitle={option => t(`insights.editor.modes.${option}`)}
               value={mode}
               onChange={setMode}
             />

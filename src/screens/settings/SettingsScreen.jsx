@@ -55,10 +55,8 @@ const SettingsScreen = ({ navigation }) => {
       <Section title={t('settings.appearance')}>
         <SegmentedControl
           label={t('settings.appearance')}
-          options={APPEARANCES.map(value => ({
-            value,
-            title: t(`settings.appearances.${value}`),
-          }))}
+          options={APPEARANCES}
+          getTitle={option => t(`settings.appearances.${option}`)}
           value={appearance}
           onChange={value => updateSettings({ appearance: value })}
         />

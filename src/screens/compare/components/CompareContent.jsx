@@ -24,10 +24,8 @@ const CompareContent = ({ onDifferenceSelect }) => {
     <>
       <SegmentedControl
         label={t('compare.modeLabel')}
-        options={MODES.map(value => ({
-          value,
-          title: t(`compare.modes.${value}`),
-        }))}
+        options={MODES}
+        getTitle={option => t(`compare.modes.${option}`)}
         value={mode}
         onChange={setMode}
       />

@@ -62,10 +62,8 @@ const NewEntryForm = ({ catalog, date, startAt, endAt }) => {
         kindInput={
           <SegmentedControl
             label={t('entry.kind.label')}
-            options={KINDS.map(value => ({
-              value,
-              title: t(`entry.kind.${value}`),
-            }))}
+            options={KINDS}
+            getTitle={option => t(`entry.kind.${option}`)}
             value={kind.value}
             onChange={handleKindChange}
           />

@@ -46,10 +46,8 @@ const ActivitySheet = ({ editor }) => {
       >
         <SegmentedControl
           label={t('activityEditor.mode')}
-          options={ACTIVITY_MODES.map(value => ({
-            value,
-            title: t(`activityEditor.modes.${value}`),
-          }))}
+          options={ACTIVITY_MODES}
+          getTitle={option => t(`activityEditor.modes.${option}`)}
           value={mode.value}
           onChange={mode.onChange}
         />

@@ -30,10 +30,8 @@ const FieldKindInput = ({ value, isLocked, onChange }) => {
     <FormField label={t('fieldEditor.kind')}>
       <SegmentedControl
         label={t('fieldEditor.kind')}
-        options={FIELD_KINDS.map(kind => ({
-          value: kind,
-          title: t(`fieldEditor.kinds.${kind}`),
-        }))}
+        options={FIELD_KINDS}
+        getTitle={option => t(`fieldEditor.kinds.${option}`)}
         value={value}
         onChange={onChange}
       />

@@ -6,19 +6,12 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/IconButton';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useFormatters } from '../../../context/DeviceContext';
-import { isHourlyRange } from '../../../domain/metrics/chartRanges';
+import { formatChartRange } from '../formatChartRange';
 
 const InsightsHeader = ({ range }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDay } = useFormatters();
-
-  const caption = isHourlyRange(range)
-    ? formatDay(range.toDate, 'full')
-    : t('insights.interval', {
-        start: formatDate(range.fromDate, 'short'),
-        end: formatDay(range.toDate, 'short'),
-      });
+  const caption = formatChartRange(range, useFormatters());
 
   return (
     <ScreenHeader caption={caption} title={t('tabs.insights')}>

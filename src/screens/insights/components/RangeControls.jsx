@@ -1,10 +1,4 @@
-import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import IconButton from '../../../components/IconButton';
-import SegmentedControl from '../../../components/SegmentedControl';
 import { addDays } from '../../../domain/localTime';
 import { RANGE_DAY_COUNTS } from '../../../domain/metrics/chartRanges';
 import {
@@ -13,6 +7,9 @@ import {
   useChartCursor,
 } from '../chart/ChartCursorContext';
 import CursorTimeLabel from '../chart/CursorTimeLabel';
+import RangeSelector from './RangeSelector';
+
+const RANGE_NAMES = Object.keys(RANGE_DAY_COUNTS);
 
 /** Takes the result of `useChartRange`. */
 const RangeControls = ({
@@ -22,7 +19,6 @@ const RangeControls = ({
   selectRange,
   shiftRange,
 }) => {
-  const { t } = useTranslation();
   const { timeAxis, lastIndex, sharedPosition, moveCursor } = useChartCursor();
 
   // "Day" opens the day under the cursor. Other ranges keep their last day.
@@ -45,33 +41,16 @@ const RangeControls = ({
   };
 
   return (
-    <View className="px-4 pt-1">
-      <SegmentedControl
-        label={t('insights.rangeLabel')}
-        options={Object.keys(RANGE_DAY_COUNTS).map(value => ({
-          value,
-          title: t(`insights.ranges.${value}`),
-        }))}
-        value={rangeName}
-        onChange={handleRangeChange}
-      />
-      <View className="mt-0.5 flex-row items-center justify-between">
-        <IconButton
-          icon={faChevronLeft}
-          variant="plain"
-          label={t(`insights.previous.${rangeName}`)}
-          onPress={() => shiftRange(-1)}
-        />
-        <CursorTimeLabel />
-        <IconButton
-          icon={faChevronRight}
-          variant="plain"
-          label={t(`insights.next.${rangeName}`)}
-          disabled={isLatest}
-          onPress={() => shiftRange(1)}
-        />
-      </View>
-    </View>
+    <RangeSelector
+      rangeNames={RANGE_NAMES}
+      rangeName={rangeName}
+      isLatest={isLatest}
+      className="px-4 pt-1"
+      onSelect={handleRangeChange}
+      onShift={shiftRange}
+    >
+      <CursorTimeLabel />
+    </RangeSelector>
   );
 };
 

@@ -26,43 +26,45 @@ const ZoomableView = ({ label, onSwipe, children }) => {
     'worklet';
     const maxOffsetX = (width * (targetScale - 1)) / 2;
     const maxOffsetY = (height * (targetScale - 1)) / 2;
-    scale.value = withTiming(targetScale);
-    offsetX.value = withTiming(clamp(offsetX.value, -maxOffsetX, maxOffsetX));
-    offsetY.value = withTiming(clamp(offsetY.value, -maxOffsetY, maxOffsetY));
+    scale.set(withTiming(targetScale));
+    offsetX.set(withTiming(clamp(offsetX.get(), -maxOffsetX, maxOffsetX)));
+    offsetY.set(withTiming(clamp(offsetY.get(), -maxOffsetY, maxOffsetY)));
   };
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => {
-      scale.value *= scaleChange;
+      scale.set(scale.get() * scaleChange);
     })
-    .onEnd(() => animateToScale(clamp(scale.value, 1, MAX_SCALE)));
+    .onEnd(() => animateToScale(clamp(scale.get(), 1, MAX_SCALE)));
 
   const pan = Gesture.Pan()
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
-      offsetX.value += changeX;
-      offsetY.value += scale.value > 1 ? changeY : 0;
+      offsetX.set(offsetX.get() + changeX);
+      if (scale.get() > 1) {
+        offsetY.set(offsetY.get() + changeY);
+      }
     })
     .onEnd(({ translationX }, isCompleted) => {
       if (
         isCompleted &&
-        scale.value === 1 &&
+        scale.get() === 1 &&
         Math.abs(translationX) > SWIPE_DISTANCE
       ) {
         scheduleOnRN(onSwipe, -Math.sign(translationX));
       }
-      animateToScale(clamp(scale.value, 1, MAX_SCALE));
+      animateToScale(clamp(scale.get(), 1, MAX_SCALE));
     });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .onEnd(() => animateToScale(scale.value > 1 ? 1 : DOUBLE_TAP_SCALE));
+    .onEnd(() => animateToScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
 
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: offsetX.value },
-      { translateY: offsetY.value },
-      { scale: scale.value },
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
     ],
   }));
 

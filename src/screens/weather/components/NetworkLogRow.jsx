@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import QueryContent from '../../../components/QueryContent';
-import { DAY_MS, HOUR_MS } from '../../../domain/durations';
+import { HOUR_MS, WEEK_MS } from '../../../domain/durations';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useGetNetworkLogQuery } from '../../../store/weatherApi';
-
-const WEEK_MS = 7 * DAY_MS;
 
 const NetworkLogRow = () => {
   const { t } = useTranslation();
