@@ -15,7 +15,7 @@ const GroupCard = ({
   hasEntries,
   totalMs,
   moments,
-  openEntryIdsByActivityId,
+  openEntries,
   actions,
 }) => {
   const activities = group.activities.filter(isActive);
@@ -39,7 +39,7 @@ const GroupCard = ({
                 activity={activity}
                 groupColor={group.color}
                 momentCount={moments.filter(isOfActivity).length}
-                openEntryId={openEntryIdsByActivityId[activity.id]}
+                openEntryId={openEntries.find(isOfActivity)?.id}
                 actions={actions}
               />
             );
@@ -52,7 +52,7 @@ const GroupCard = ({
   );
 };
 
-// `moments` and `openEntryIdsByActivityId` are new on each render.
+// `moments` and `openEntries` are new on each render.
 const arePropsEqual = (previous, next) =>
   Object.keys(next).every(name => shallowEqual(previous[name], next[name]));
 

@@ -15,6 +15,7 @@ import { getLocalDate } from '../../../domain/localTime';
 import { getAutoStopDeadline } from '../../../domain/timers';
 import i18n from '../../../localization/i18n';
 import ElapsedTime from '../../entry/components/ElapsedTime';
+import CardTransition from './CardTransition';
 import TimerControls from './TimerControls';
 
 const getStatus = entry => {
@@ -49,46 +50,52 @@ const TimerCard = ({ entry, catalog, actions }) => {
   const statusText = useStatusText(entry);
 
   return (
-    <View
-      className="rounded-3xl px-4 pb-3.5"
-      style={{
-        backgroundColor: isPaused ? colors.surfaceVariant : accent.tint,
-      }}
-    >
-      <Touchable
-        label={t('today.timer.edit', { name: activity.name })}
-        accessibilityValue={{ text: statusText }}
-        className="min-h-[44px] flex-row items-center gap-2 pb-2 pt-3"
-        onPress={() =>
-          navigation.navigate('EntryDetail', { entryId: entry.id })
-        }
+    <CardTransition>
+      <View
+        className="rounded-3xl px-4 pb-3.5"
+        style={{
+          backgroundColor: isPaused ? colors.surfaceVariant : accent.tint,
+        }}
       >
-        <Icon icon={GROUP_ICONS[group.icon]} size={14} color={accent.color} />
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-          <AppText variant="label" className="shrink">
-            {activity.name}
-          </AppText>
-          <AppText variant="caption" tone="secondary">
-            {statusText}
-          </AppText>
+        <Touchable
+          label={t('today.timer.edit', { name: activity.name })}
+          accessibilityValue={{ text: statusText }}
+          className="min-h-[44px] flex-row items-center gap-2 pb-2 pt-3"
+          onPress={() =>
+            navigation.navigate('EntryDetail', { entryId: entry.id })
+          }
+        >
+          <Icon icon={GROUP_ICONS[group.icon]} size={14} color={accent.color} />
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+            <AppText variant="label" className="shrink">
+              {activity.name}
+            </AppText>
+            <AppText variant="caption" tone="secondary">
+              {statusText}
+            </AppText>
+          </View>
+          <Icon
+            icon={faChevronRight}
+            size={13}
+            color={colors.foregroundMuted}
+          />
+        </Touchable>
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <ElapsedTime
+            entry={entry}
+            variant="screenTitle"
+            tone={isPaused ? 'muted' : 'foreground'}
+          />
+          <TimerControls
+            entry={entry}
+            name={activity.name}
+            color={accent.color}
+            groups={catalog.groups}
+            actions={actions}
+          />
         </View>
-        <Icon icon={faChevronRight} size={13} color={colors.foregroundMuted} />
-      </Touchable>
-      <View className="flex-row flex-wrap items-center justify-between gap-1">
-        <ElapsedTime
-          entry={entry}
-          variant="screenTitle"
-          tone={isPaused ? 'muted' : 'foreground'}
-        />
-        <TimerControls
-          entry={entry}
-          name={activity.name}
-          color={accent.color}
-          groups={catalog.groups}
-          actions={actions}
-        />
       </View>
-    </View>
+    </CardTransition>
   );
 };
 

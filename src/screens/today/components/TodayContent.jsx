@@ -6,11 +6,11 @@ import {
   groupSlicesByGroup,
   isMomentSlice,
 } from '../../../domain/dayTotals';
+import { floorToMinute } from '../../../domain/durations';
 import { useDaySlices } from '../../../hooks/useDaySlices';
 import BackupReminder from '../../backup/components/BackupReminder';
 import CalendarSection from '../../calendar/components/CalendarSection';
 import FirstGroupPrompt from '../../group/components/FirstGroupPrompt';
-import CardTransition from './CardTransition';
 import GroupCard from './GroupCard';
 import IncompleteEntriesCard from './IncompleteEntriesCard';
 import SummaryCard from './SummaryCard';
@@ -24,9 +24,6 @@ const TodayContent = ({ today, actions }) => {
   const [{ date, slices }] = days;
   const groups = catalog.groups.filter(isActive);
   const slicesByGroup = groupSlicesByGroup(slices, catalog);
-  const openEntryIdsByActivityId = Object.fromEntries(
-    openEntries.map(({ id, activityId }) => [activityId, id]),
-  );
 
   const renderGroupCard = group => {
     const groupSlices = slicesByGroup.get(group.id) ?? [];
@@ -35,9 +32,12 @@ const TodayContent = ({ today, actions }) => {
         key={group.id}
         group={group}
         hasEntries={groupSlices.length > 0}
-        totalMs={getTotalMs(groupSlices)}
+        totalMs={floorToMinute(getTotalMs(groupSlices))}
         moments={groupSlices.filter(isMomentSlice).map(slice => slice.record)}
-        openEntryIdsByActivityId={openEntryIdsByActivityId}
+        openEntries={openEntries.filter(
+          entry =>
+            catalog.activitiesById[entry.activityId].groupId === group.id,
+        )}
         actions={actions}
       />
     );
@@ -50,9 +50,12 @@ const TodayContent = ({ today, actions }) => {
       )}
       <LayoutAnimationConfig skipEntering>
         {openEntries.map(entry => (
-          <CardTransition key={entry.id}>
-            <TimerCard entry={entry} catalog={catalog} actions={actions} />
-          </CardTransition>
+          <TimerCard
+            key={entry.id}
+            entry={entry}
+            catalog={catalog}
+            actions={actions}
+          />
         ))}
         <IncompleteEntriesCard slices={slices} catalog={catalog} />
         <MemoizedBackupReminder />
