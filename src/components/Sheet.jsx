@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_TARGET } from '../constants/layout';
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -8,7 +9,8 @@ import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import AppText from './AppText';
 import Overlay from './Overlay';
 
-const ANIMATION_CONFIG = { duration: 240 };
+// The default easing starts slowly, which delays the first visible content.
+const ANIMATION_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 const SheetBackground = ({ style }) => (
   <View className="rounded-t-[28px] bg-surface" style={style} />
