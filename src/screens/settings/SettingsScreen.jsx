@@ -5,6 +5,7 @@ import { faPenToSquare } from '@fortawesome/free-solid-svg-icons/faPenToSquare';
 import { faScaleBalanced } from '@fortawesome/free-solid-svg-icons/faScaleBalanced';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import { useTranslation } from 'react-i18next';
+import DeferredContent from '../../components/DeferredContent';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
@@ -84,28 +85,30 @@ const SettingsScreen = ({ navigation }) => {
           />
         </ListCard>
       </Section>
-      <Section title={t('settings.sources')}>
-        <ListCard>
-          <CalendarSettingsRow />
-          <WeatherSettingsRow />
-        </ListCard>
-      </Section>
-      <Section title={t('about.appName')}>
-        <ListCard>
-          <ListRow
-            icon={faScaleBalanced}
-            color="slate"
-            title={t('disclaimer.title')}
-            onPress={() => navigation.navigate('Disclaimer')}
-          />
-          <ListRow
-            icon={faCircleInfo}
-            color="slate"
-            title={t('about.title')}
-            onPress={() => navigation.navigate('About')}
-          />
-        </ListCard>
-      </Section>
+      <DeferredContent>
+        <Section title={t('settings.sources')}>
+          <ListCard>
+            <CalendarSettingsRow />
+            <WeatherSettingsRow />
+          </ListCard>
+        </Section>
+        <Section title={t('about.appName')}>
+          <ListCard>
+            <ListRow
+              icon={faScaleBalanced}
+              color="slate"
+              title={t('disclaimer.title')}
+              onPress={() => navigation.navigate('Disclaimer')}
+            />
+            <ListRow
+              icon={faCircleInfo}
+              color="slate"
+              title={t('about.title')}
+              onPress={() => navigation.navigate('About')}
+            />
+          </ListCard>
+        </Section>
+      </DeferredContent>
     </Screen>
   );
 };

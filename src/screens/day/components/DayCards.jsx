@@ -1,7 +1,7 @@
-import { useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Skeleton from '../../../components/Skeleton';
 import { getInitialScrollOffset } from '../../../domain/timelineLayout';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import ActivityTotalsCard from './ActivityTotalsCard';
 import ReflectionsCard from './ReflectionsCard';
 import TimelineCard from './TimelineCard';
@@ -17,7 +17,7 @@ const MIN_HEADER_HEIGHT = 150;
  */
 const DayCards = ({ dayModel, layout, reflections, scrollOffset }) => {
   const viewportHeight = useWindowDimensions().height - MIN_HEADER_HEIGHT;
-  const rendersAll = useDeferredValue(true, false);
+  const rendersAll = !useIsFirstRender();
   const viewportTop = getInitialScrollOffset(layout, viewportHeight);
 
   const shouldRender = ({ top, height = 0 }) =>

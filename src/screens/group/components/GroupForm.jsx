@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { saveGroup } from '../../../commands/saveGroup';
 import Button from '../../../components/Button';
+import DeferredContent from '../../../components/DeferredContent';
 import DetailHeader from '../../../components/DetailHeader';
 import Screen from '../../../components/Screen';
 import { ACCENT_COLORS } from '../../../constants/theme';
@@ -98,21 +99,23 @@ const GroupForm = ({ title, catalog, groupId }) => {
     <Screen ref={scrollViewRef} header={header}>
       <GroupIdentityCard control={control} />
       <ActivitiesSection {...sectionProps} />
-      <FieldsSection {...sectionProps} />
-      <QuickActionsSection {...sectionProps} />
-      {Boolean(groupId) && (
-        <GroupRemovalCard
-          group={initialGroup}
-          hasUnsavedChanges={formState.isDirty}
-          onRemoved={closeScreen}
-        />
-      )}
-      {!groupId && !formState.isDirty && (
-        <StarterGroupList
-          groups={catalog.groups}
-          onSelect={handleSelectStarter}
-        />
-      )}
+      <DeferredContent>
+        <FieldsSection {...sectionProps} />
+        <QuickActionsSection {...sectionProps} />
+        {Boolean(groupId) && (
+          <GroupRemovalCard
+            group={initialGroup}
+            hasUnsavedChanges={formState.isDirty}
+            onRemoved={closeScreen}
+          />
+        )}
+        {!groupId && !formState.isDirty && (
+          <StarterGroupList
+            groups={catalog.groups}
+            onSelect={handleSelectStarter}
+          />
+        )}
+      </DeferredContent>
       {discardDialog}
     </Screen>
   );
