@@ -65,16 +65,21 @@ export const loadWeather = async (services, { lat, lon, startAt, endAt }) => {
   const readDay = date =>
     readCachedDay(services.keyValueStorage, { lat, lon }, date);
 
-  const staleDates = dates.filter(date => needsFetch(date, readDay(date), now));
+  const daysByDate = new Map(dates.map(date => [date, readDay(date)]));
+  const staleDates = dates.filter(date =>
+    needsFetch(date, daysByDate.get(date), now),
+  );
   const results = await Promise.allSettled(
     splitIntoRanges(staleDates, now).map(range =>
       fetchIntoCache(services, { ...range, lat, lon }, now),
     ),
   );
 
+  staleDates.forEach(date => daysByDate.set(date, readDay(date)));
+
   return {
     samples: dates
-      .flatMap(date => readDay(date)?.samples ?? [])
+      .flatMap(date => daysByDate.get(date)?.samples ?? [])
       .filter(({ at }) => at >= startAt && at < endAt),
     isOffline: results.some(({ status }) => status === 'rejected'),
   };

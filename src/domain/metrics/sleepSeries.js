@@ -1,12 +1,20 @@
+import { bisector } from 'd3-array';
 import { clipIntervals, mergeIntervals, sumDurations } from '../intervals';
 
 export const SLEEP_METRIC_IDS = ['sleep', 'deepSleep', 'remSleep'];
 
+const countEndedBy = bisector(interval => interval.endAt).right;
+const countStartedBefore = bisector(interval => interval.startAt).left;
+
 const getBucketDurations = (samples, buckets) => {
   const union = mergeIntervals(samples);
-  return buckets.map(({ startAt, endAt }) =>
-    sumDurations(clipIntervals(union, startAt, endAt)),
-  );
+  return buckets.map(({ startAt, endAt }) => {
+    const overlappingIntervals = union.slice(
+      countEndedBy(union, startAt),
+      countStartedBefore(union, endAt),
+    );
+    return sumDurations(clipIntervals(overlappingIntervals, startAt, endAt));
+  });
 };
 
 /** Returns the time of `samples`, on the days that `coveringSamples` overlap. */
