@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { useServices } from '../../../context/ServicesContext';
+import { DATA_ONLY_OPTIONS } from '../../../hooks/queryOptions';
 import { usePermission } from '../../../hooks/usePermission';
 import { useCanScheduleExactAlarmsQuery } from '../../../store/notifierApi';
 import { runWithErrorToast } from '../../../utils/toasts';
@@ -20,7 +21,10 @@ const NotificationNotice = () => {
   const { t } = useTranslation();
   const { notifier } = useServices();
   const permission = usePermission('notifier');
-  const { data: canScheduleExactAlarms } = useCanScheduleExactAlarmsQuery();
+  const { data: canScheduleExactAlarms } = useCanScheduleExactAlarmsQuery(
+    undefined,
+    DATA_ONLY_OPTIONS,
+  );
 
   const isInexact =
     permission.status === 'granted' && canScheduleExactAlarms === false;
