@@ -1,15 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useRef } from 'react';
+import RecyclingList from '../../../components/RecyclingList';
 import { useSearchScrollProps } from '../hooks/useSearchScrollProps';
 import EntryResult from './EntryResult';
 import ReflectionResult from './ReflectionResult';
 
 const RESULT_COMPONENTS = { entry: EntryResult, reflection: ReflectionResult };
-// Each typed character renders every mounted result again.
-const DRAW_DISTANCE = 120;
-// By default the list would scroll to a result that the previous term also had.
-const CONTENT_POSITION_OPTIONS = { disabled: true };
-
 const getResultKey = result => result.record.id;
 const getResultType = result => result.type;
 
@@ -31,14 +26,12 @@ const ResultList = ({ pages, onEndReached }) => {
   };
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={pages.flatMap(page => page.results)}
       keyExtractor={getResultKey}
       getItemType={getResultType}
       renderItem={renderResult}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       onEndReached={onEndReached}
       {...scrollProps}
     />
