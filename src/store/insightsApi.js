@@ -34,6 +34,7 @@ export const readDatabaseSeries = async (context, range) => {
   };
 
   return {
+    range,
     catalog: records.catalog,
     seriesById: { ...getRecordSeries(input), ...getCalendarSeries(input) },
   };

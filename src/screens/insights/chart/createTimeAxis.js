@@ -13,6 +13,7 @@ const DATE_TICK_POSITIONS = [0, 1 / 3, 2 / 3, 1];
 
 /**
  * @typedef {object} TimeAxis
+ * @property {string} fromDate
  * @property {boolean} isHourly
  * @property {number} bucketCount
  * @property {Array<{ position: number, label: string }>} ticks Positions are 0 to 1.
@@ -62,5 +63,5 @@ export const createTimeAxis = (range, formatters) => {
     ? createHourLabels(formatters)
     : createDayLabels(formatters, range.fromDate, bucketCount);
 
-  return { isHourly, bucketCount, ...labels };
+  return { fromDate: range.fromDate, isHourly, bucketCount, ...labels };
 };

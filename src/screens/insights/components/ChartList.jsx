@@ -22,7 +22,7 @@ const RECORD_SOURCES = ['logs', 'focus'];
 const getItemType = ({ source }) =>
   source in EXTERNAL_CHARTS ? source : 'database';
 
-/** `seriesById` has the database's series, and is undefined while `range` loads. */
+/** Takes the result of `readDatabaseSeries`. */
 const ChartList = ({ catalog, range, seriesById }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +33,6 @@ const ChartList = ({ catalog, range, seriesById }) => {
   const hasCharts = metrics.length > 0;
   const hasNoRecords =
     catalog.groups.length === 0 &&
-    seriesById !== undefined &&
     metrics.every(
       ({ id, source }) =>
         RECORD_SOURCES.includes(source) && !hasValues(seriesById[id]),
@@ -46,7 +45,7 @@ const ChartList = ({ catalog, range, seriesById }) => {
     return ExternalChart ? (
       <ExternalChart metric={metric} range={range} />
     ) : (
-      <DatabaseChart metric={metric} series={seriesById?.[metric.id]} />
+      <DatabaseChart metric={metric} series={seriesById[metric.id]} />
     );
   };
 

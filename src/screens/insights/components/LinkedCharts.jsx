@@ -1,9 +1,9 @@
 import QueryContent from '../../../components/QueryContent';
 import Screen from '../../../components/Screen';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/durations';
+import { useFocusedQuery } from '../../../hooks/useFocusedQuery';
 import { useGetDatabaseSeriesQuery } from '../../../store/insightsApi';
 import { ChartCursorProvider } from '../chart/ChartCursorContext';
-import { useChartQuery } from '../hooks/useChartQuery';
 import { useChartRange } from '../hooks/useChartRange';
 import ChartList from './ChartList';
 import InsightsHeader from './InsightsHeader';
@@ -21,15 +21,17 @@ const LATEST_RANGE_OPTIONS = {
 const LinkedCharts = () => {
   const chartRange = useChartRange();
   const { range, isLatest } = chartRange;
-  const query = useChartQuery(
+  const query = useFocusedQuery(
     useGetDatabaseSeriesQuery,
     range,
     isLatest && LATEST_RANGE_OPTIONS,
   );
   const showsList = query.data !== undefined && !query.isError;
+  // The charts stay mounted on their previous range until the new series arrive.
+  const plottedRange = showsList ? query.data.range : range;
 
   return (
-    <ChartCursorProvider range={range}>
+    <ChartCursorProvider range={plottedRange}>
       <Screen
         hasTabBar
         isScrollable={!showsList}
@@ -41,13 +43,7 @@ const LinkedCharts = () => {
         }
       >
         <QueryContent queries={[query]} skeletonHeights={SKELETON_HEIGHTS}>
-          {({ catalog }) => (
-            <ChartList
-              catalog={catalog}
-              range={range}
-              seriesById={query.rangeData?.seriesById}
-            />
-          )}
+          {chartData => <ChartList {...chartData} />}
         </QueryContent>
       </Screen>
     </ChartCursorProvider>

@@ -34,7 +34,7 @@ const RangeControls = ({
     selectRange(
       nextRangeName,
       nextRangeName === 'day'
-        ? addDays(range.fromDate, cursorIndex)
+        ? addDays(timeAxis.fromDate, cursorIndex)
         : range.toDate,
     );
     moveCursor(END_POSITION);

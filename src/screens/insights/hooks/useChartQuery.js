@@ -1,22 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { shallowEqual } from 'react-redux';
+import { useDeferredValue, useEffect, useRef } from 'react';
 
 /**
- * Runs an RTK Query hook while the screen is focused. `rangeData` is the latest
- * result for `argument`: unlike `data`, it never belongs to the previous range,
- * and unlike `currentData`, it is retained while the query is skipped.
+ * Runs the RTK Query hook of a health or weather chart while the screen is
+ * focused. A new `argument` is read after the other charts have been drawn.
+ *
+ * `rangeData` is the latest result for `argument`: unlike `data`, it never belongs
+ * to the previous range, and unlike `currentData`, it is retained while the query
+ * is skipped.
  */
-export const useChartQuery = (useQuery, argument, options) => {
-  const query = useQuery(argument, { ...options, skip: !useIsFocused() });
-  const loadedArgumentRef = useRef(null);
+export const useChartQuery = (useQuery, argument) => {
+  const argumentKey = JSON.stringify(argument);
+  const isDeferred = useDeferredValue(argumentKey, null) !== argumentKey;
+  const query = useQuery(argument, { skip: !useIsFocused() || isDeferred });
+  const loadedKeyRef = useRef(null);
 
   useEffect(() => {
     if (query.currentData !== undefined) {
-      loadedArgumentRef.current = argument;
+      loadedKeyRef.current = argumentKey;
     }
   });
 
-  const isLoaded = shallowEqual(argument, loadedArgumentRef.current);
+  const isLoaded = argumentKey === loadedKeyRef.current;
   return { ...query, rangeData: isLoaded ? query.data : query.currentData };
 };
