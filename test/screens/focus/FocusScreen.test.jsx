@@ -140,6 +140,16 @@ describe('the daily goal', () => {
     expect(services.haptics.state.events).toEqual(['success']);
   });
 
+  it('plays no haptic on a visit after the last break', async () => {
+    const { services } = await renderFocusTab({
+      focus: { dailyGoal: 2 },
+      focusSessions: buildCompletedSessions(2),
+    });
+
+    expect(screen.getByText('Daily goal reached')).toBeOnTheScreen();
+    expect(services.haptics.state.events).toEqual([]);
+  });
+
   it('resets at midnight while the screen is open', async () => {
     const { advanceTime } = await renderFocusTab({
       now: '23:59:59',

@@ -8,9 +8,11 @@ import LinkedActivityButton from './LinkedActivityButton';
 import NotificationNotice from './NotificationNotice';
 import SessionDial from './SessionDial';
 
+// True during the break after the goal's last session, and not on a later visit.
 const hasJustReachedGoal = ({ completedCount, focusSession, settings }) =>
   completedCount === settings.focus.dailyGoal &&
-  focusSession?.phase !== 'focus';
+  focusSession !== null &&
+  focusSession.phase !== 'focus';
 
 const FocusContent = ({ focusDay }) => (
   <>
