@@ -14,8 +14,8 @@ import {
 } from '../support/backupActions';
 import { BASIC_CATALOG, buildEntry, parseTime } from '../support/builders';
 import { createTestContext } from '../support/createTestContext';
-import { BASELINE_JPEG } from '../support/jpegFixtures';
 import { attachPhotos, pickPhotos } from '../support/photoActions';
+import { VERSION_1_RECORDS } from '../support/version1Records';
 import { recordsArbitrary } from './recordArbitraries';
 
 const createSourceContext = async ({ tombstones, ...records }) => {
@@ -120,29 +120,8 @@ describe('format version 1', () => {
 
     await importFile(testContext, readFileSync(`test/fixtures/${fileName}`));
 
-    expect(await readPortableData(testContext)).toMatchObject({
-      groups: [{ name: 'Daily' }],
-      activities: [
-        { name: 'Deep work' },
-        { name: 'Coffee' },
-        { name: 'Meeting' },
-      ],
-      fields: [{ label: 'Amount', unit: 'ml', required: true }],
-      quickActions: [{ label: 'Flat white', presetValues: { amount: 160 } }],
-      entries: [
-        { note: 'Café ☕', values: { amount: 240 }, timeZone: 'Europe/Lisbon' },
-        {
-          activityId: 'deep-work',
-          pauses: [{ startAt: 1799918400000, endAt: 1799919000000 }],
-        },
-      ],
-      tombstones: [{ id: 'deleted' }],
-      focusSessions: [{ state: 'completed', plannedSec: 1500 }],
-      reflections: [{ text: 'A calm day.' }],
-      calendarDays: [{ date: '2027-01-14' }],
-      photos: [
-        { entryId: 'coffee-08:00', base64: BASELINE_JPEG.toString('base64') },
-      ],
-    });
+    expect(await readPortableData(testContext)).toMatchObject(
+      VERSION_1_RECORDS,
+    );
   });
 });
