@@ -32,6 +32,12 @@ describe('TabNavigator', () => {
     expect(scrollTo).not.toHaveBeenCalled();
   });
 
+  it('hides the splash screen on launch', async () => {
+    const { services } = await renderApp();
+
+    expect(services.splashScreen.state.isVisible).toBe(false);
+  });
+
   it.each(['Focus', 'History', 'Insights', 'Settings'])(
     'opens the %s screen from its tab',
     async name => {

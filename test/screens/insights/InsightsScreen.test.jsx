@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../../src/domain/durations';
 import { BASIC_CATALOG, buildEntry } from '../../support/builders';
 import {
   dragOnChart,
+  getChart,
   layOutPlots,
   LISBON,
   listChartTitles,
@@ -64,6 +65,16 @@ describe('ranges', () => {
 
     expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Next/ })).toBeDisabled();
+  });
+
+  it('keeps a chart mounted when the range changes', async () => {
+    await openInsights({ metricIds: ['hoursLogged'] });
+    const chart = getChart('Hours logged');
+
+    await pressControl('radio', 'Week');
+
+    expect(chart).toBeOnTheScreen();
+    expect(chart).toHaveAccessibilityValue({ max: 6 });
   });
 
   it('moves back by the length of the range', async () => {

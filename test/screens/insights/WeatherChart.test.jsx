@@ -34,6 +34,16 @@ it('credits the provider', async () => {
   expect(screen.getByRole('link', { name: /Open-Meteo/ })).toBeOnTheScreen();
 });
 
+it('opens the provider’s site from its credit', async () => {
+  const { services } = await openWeatherCharts('available');
+
+  await pressControl('link', /Open-Meteo/);
+
+  expect(services.linking.state.openedUrls).toEqual([
+    'https://open-meteo.com/',
+  ]);
+});
+
 it('requests nothing while every weather chart is hidden', async () => {
   const { services } = await openWeatherCharts('available', ['hoursLogged']);
 

@@ -22,6 +22,17 @@ describe('SettingsScreen', () => {
     expect(testContext.getState().settings.appearance).toBe('dark');
   });
 
+  it('opens the site of a credit in About', async () => {
+    const { services } = await openSettings();
+    await pressButton('About');
+
+    await pressControl('link', 'GeoNames');
+
+    expect(services.linking.state.openedUrls).toEqual([
+      'https://www.geonames.org/',
+    ]);
+  });
+
   it('applies the appearance to the system dialogs of the app', async () => {
     const { services } = await openSettings();
 
