@@ -15,7 +15,7 @@ const LAYERS = [
   ['store'],
   ['commands', 'effects', 'backup', 'photos', 'weather'],
   ['database'],
-  ['domain'],
+  ['domain', 'localization', 'utils', 'constants'],
 ].map(row => row.map(directory => `./src/${directory}`));
 
 const importZones = [
