@@ -41,6 +41,17 @@ describe('TodayScreen', () => {
     expect(screen.getByText('2 today · last at 13:30')).toBeOnTheScreen();
   });
 
+  it('shows a group’s duration from the first seconds of a timer', async () => {
+    const entries = [
+      buildMoment(),
+      buildEntry({ start: '14:00', end: '14:00:40' }),
+    ];
+
+    await renderApp({ records: buildRecords({ entries }) });
+
+    expect(screen.getByText('0m today · 1 moment')).toBeOnTheScreen();
+  });
+
   it('shows the next day at midnight', async () => {
     const testContext = await renderApp({
       now: '23:59:59',

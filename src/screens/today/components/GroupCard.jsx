@@ -9,11 +9,15 @@ import CardTransition from './CardTransition';
 import GroupCardHeader from './GroupCardHeader';
 import QuickActionRow from './QuickActionRow';
 
-/** Passes numbers to its memoised children, so a log re-renders few of them. */
+/**
+ * Receives and passes displayed values, such as the text `duration`, so that a log
+ * re-renders only the memoised components whose content changes.
+ */
 const GroupCard = ({
   group,
   hasEntries,
-  totalMs,
+  hasLoggedTime,
+  duration,
   moments,
   openEntries,
   actions,
@@ -26,7 +30,8 @@ const GroupCard = ({
         <GroupCardHeader
           group={group}
           hasEntries={hasEntries}
-          totalMs={totalMs}
+          hasLoggedTime={hasLoggedTime}
+          duration={duration}
           momentCount={moments.length}
           lastMoment={moments.at(-1)}
         />
@@ -52,7 +57,7 @@ const GroupCard = ({
   );
 };
 
-// `moments` and `openEntries` are new on each render.
+// `moments` and `openEntries` are new arrays on each render, so their items are compared.
 const arePropsEqual = (previous, next) =>
   Object.keys(next).every(name => shallowEqual(previous[name], next[name]));
 

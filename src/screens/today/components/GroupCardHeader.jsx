@@ -6,13 +6,13 @@ import IconButton from '../../../components/IconButton';
 import { useFormatters } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
 import i18n from '../../../localization/i18n';
-import { formatDayTotal } from '../formatDayTotal';
 import GroupMenuSheet from './GroupMenuSheet';
 
 const GroupCardHeader = ({
   group,
   hasEntries,
-  totalMs,
+  hasLoggedTime,
+  duration,
   momentCount,
   lastMoment,
 }) => {
@@ -24,11 +24,10 @@ const GroupCardHeader = ({
     if (!hasEntries) {
       return i18n.t('today.group.nothing');
     }
-    if (totalMs === 0 && momentCount > 0) {
+    if (!hasLoggedTime && momentCount > 0) {
       const time = formatTime(lastMoment.startAt, lastMoment.timeZone);
       return i18n.t('today.group.moments', { count: momentCount, time });
     }
-    const duration = formatDayTotal(totalMs);
     return i18n.t('today.group.duration', { count: momentCount, duration });
   };
 

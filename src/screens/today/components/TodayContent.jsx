@@ -6,11 +6,11 @@ import {
   groupSlicesByGroup,
   isMomentSlice,
 } from '../../../domain/dayTotals';
-import { floorToMinute } from '../../../domain/durations';
 import { useDaySlices } from '../../../hooks/useDaySlices';
 import BackupReminder from '../../backup/components/BackupReminder';
 import CalendarSection from '../../calendar/components/CalendarSection';
 import FirstGroupPrompt from '../../group/components/FirstGroupPrompt';
+import { formatDayTotal } from '../formatDayTotal';
 import GroupCard from './GroupCard';
 import IncompleteEntriesCard from './IncompleteEntriesCard';
 import SummaryCard from './SummaryCard';
@@ -27,12 +27,14 @@ const TodayContent = ({ today, actions }) => {
 
   const renderGroupCard = group => {
     const groupSlices = slicesByGroup.get(group.id) ?? [];
+    const totalMs = getTotalMs(groupSlices);
     return (
       <GroupCard
         key={group.id}
         group={group}
         hasEntries={groupSlices.length > 0}
-        totalMs={floorToMinute(getTotalMs(groupSlices))}
+        hasLoggedTime={totalMs > 0}
+        duration={formatDayTotal(totalMs)}
         moments={groupSlices.filter(isMomentSlice).map(slice => slice.record)}
         openEntries={openEntries.filter(
           entry =>
