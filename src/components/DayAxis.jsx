@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormatters } from '../context/DeviceContext';
+import { TICK_HOURS } from '../domain/durations';
 import AppText from './AppText';
-
-const TICK_HOURS = [0, 6, 12, 18, 24];
 
 /** The hour labels under a `DayBar` or another 24-hour chart. */
 const DayAxis = () => {

@@ -10,6 +10,9 @@ export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 /** The wall-clock hours, 0 to 23. */
 export const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
 
+/** The labelled hours of a 24-hour axis. */
+export const TICK_HOURS = [0, 6, 12, 18, 24];
+
 export const floorToMinute = timestampMs =>
   Math.floor(timestampMs / MINUTE_MS) * MINUTE_MS;
 

@@ -72,8 +72,10 @@ export const { useGetDatabaseSeriesQuery } = databaseApi.injectEndpoints({
   }),
 });
 
-export const { useGetHealthSeriesQuery } = externalApi.injectEndpoints({
+const healthApi = externalApi.injectEndpoints({
   endpoints: builder => ({
     getHealthSeries: defineExternalQuery(builder, readHealthSeries),
   }),
 });
+
+export const healthSeriesEndpoint = healthApi.endpoints.getHealthSeries;

@@ -24,4 +24,5 @@ const weatherApi = externalApi.injectEndpoints({
   }),
 });
 
-export const { useGetNetworkLogQuery, useGetWeatherQuery } = weatherApi;
+export const { useGetNetworkLogQuery } = weatherApi;
+export const weatherEndpoint = weatherApi.endpoints.getWeather;

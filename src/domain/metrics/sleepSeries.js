@@ -3,6 +3,7 @@ import { clipIntervals, mergeIntervals, sumDurations } from '../intervals';
 
 export const SLEEP_METRIC_IDS = ['sleep', 'deepSleep', 'remSleep'];
 
+// In sorted, disjoint intervals, these counts are also indexes.
 const countEndedBy = bisector(interval => interval.endAt).right;
 const countStartedBefore = bisector(interval => interval.startAt).left;
 

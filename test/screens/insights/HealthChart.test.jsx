@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildInterval } from '../../support/builders';
 import {
+  getChart,
   listChartTitles,
   listCursorTexts,
   openInsights,
 } from '../../support/insights';
-import { pressButton } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/renderApp';
 
 const openHealthCharts = (healthState, metricIds = ['steps']) =>
   openInsights({
@@ -111,4 +112,14 @@ it('reads the samples once for all sleep charts', async () => {
     'Today: 0m',
   ]);
   expect(services.healthSource.state.readCount).toBe(1);
+});
+
+it('keeps its chart mounted on a return to a range that it has read', async () => {
+  await openHealthCharts();
+  await pressControl('radio', 'Week');
+  const chart = getChart('Steps');
+
+  await pressControl('radio', 'Month');
+
+  expect(chart).toBeOnTheScreen();
 });

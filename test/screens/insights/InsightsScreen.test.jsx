@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_CHART_PREFS } from '../../../dev/sampleData/sampleChartPrefs';
 import { MINUTE_MS } from '../../../src/domain/durations';
 import { BASIC_CATALOG, buildEntry } from '../../support/builders';
@@ -105,6 +105,17 @@ describe('ranges', () => {
 
     expect(screen.getByText('Tuesday 5 January')).toBeOnTheScreen();
     expect(screen.getByText('Total 2h 30m')).toBeOnTheScreen();
+  });
+
+  it('returns to the same day if "Day" is pressed while another range loads', async () => {
+    await openInsights({ metricIds: ['hoursLogged'] });
+    await pressButton('Previous month');
+    await pressControl('radio', 'Day');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Week' }));
+    await pressControl('radio', 'Day');
+
+    expect(screen.getByText('Tuesday 15 December 2026')).toBeOnTheScreen();
   });
 
   it('follows the date at midnight', async () => {

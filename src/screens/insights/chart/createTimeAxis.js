@@ -1,5 +1,9 @@
 import { range as listIntegers } from 'd3-array';
-import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../../../domain/durations';
+import {
+  HOURS_PER_DAY,
+  MINUTES_PER_HOUR,
+  TICK_HOURS,
+} from '../../../domain/durations';
 import {
   countBuckets,
   isHourlyRange,
@@ -8,7 +12,6 @@ import {
 import { addDays } from '../../../domain/localTime';
 import i18n from '../../../localization/i18n';
 
-const TICK_HOURS = [0, 6, 12, 18, 24];
 const DATE_TICK_POSITIONS = [0, 1 / 3, 2 / 3, 1];
 
 /**

@@ -12,6 +12,7 @@ const CardList = ({ hasTabBar = false, renderCard, ...listProps }) => (
     renderItem={({ item, index }) => (
       <View style={{ paddingBottom: CARD_GAP }}>{renderCard(item, index)}</View>
     )}
+    showsVerticalScrollIndicator={false}
     contentContainerStyle={{
       paddingTop: 4,
       paddingHorizontal: SCREEN_GUTTER,

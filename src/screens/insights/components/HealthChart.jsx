@@ -1,11 +1,10 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { memo } from 'react';
 import { SLEEP_METRIC_IDS } from '../../../domain/metrics/sleepSeries';
 import { usePermission } from '../../../hooks/usePermission';
 import i18n from '../../../localization/i18n';
-import { useGetHealthSeriesQuery } from '../../../store/insightsApi';
+import { healthSeriesEndpoint } from '../../../store/insightsApi';
 import ChartMessageCard from '../chart/ChartMessageCard';
-import { useChartQuery } from '../hooks/useChartQuery';
+import { useExternalChartQuery } from '../hooks/useExternalChartQuery';
 import ChartErrorCard from './ChartErrorCard';
 import SeriesCard from './SeriesCard';
 
@@ -16,9 +15,10 @@ const HealthChart = ({ metric, range }) => {
   const permission = usePermission('healthSource');
   const isReadable = READABLE_STATUSES.includes(permission.status);
   const dataType = SLEEP_METRIC_IDS.includes(metric.id) ? 'sleep' : metric.id;
-  const query = useChartQuery(
-    useGetHealthSeriesQuery,
-    isReadable ? { ...range, dataType } : skipToken,
+  const query = useExternalChartQuery(
+    healthSeriesEndpoint,
+    { ...range, dataType },
+    { isEnabled: isReadable },
   );
   const status = query.rangeData === 'denied' ? 'denied' : permission.status;
   const failedQuery = [permission.query, query].find(({ isError }) => isError);

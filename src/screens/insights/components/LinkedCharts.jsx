@@ -24,7 +24,7 @@ const LinkedCharts = () => {
   const query = useFocusedQuery(
     useGetDatabaseSeriesQuery,
     range,
-    isLatest && LATEST_RANGE_OPTIONS,
+    isLatest ? LATEST_RANGE_OPTIONS : {},
   );
   const showsList = query.data !== undefined && !query.isError;
   // The charts stay mounted on their previous range until the new series arrive.
@@ -37,7 +37,7 @@ const LinkedCharts = () => {
         isScrollable={!showsList}
         header={
           <>
-            <InsightsHeader range={range} />
+            <InsightsHeader range={plottedRange} />
             <RangeControls {...chartRange} />
           </>
         }

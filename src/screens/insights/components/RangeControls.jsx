@@ -21,21 +21,25 @@ const RangeControls = ({
 }) => {
   const { timeAxis, lastIndex, sharedPosition, moveCursor } = useChartCursor();
 
+  // `timeAxis` is that of the plotted range, which follows `range` after a read.
+  const getCursorDate = () => {
+    const { isHourly, fromDate, bucketCount } = timeAxis;
+    const cursorIndex = getCursorIndex(
+      sharedPosition.get(),
+      bucketCount,
+      lastIndex,
+    );
+    return isHourly ? fromDate : addDays(fromDate, cursorIndex);
+  };
+
   // "Day" opens the day under the cursor. Other ranges keep their last day.
   const handleRangeChange = nextRangeName => {
     if (nextRangeName === rangeName) {
       return;
     }
-    const cursorIndex = getCursorIndex(
-      sharedPosition.get(),
-      timeAxis.bucketCount,
-      lastIndex,
-    );
     selectRange(
       nextRangeName,
-      nextRangeName === 'day'
-        ? addDays(timeAxis.fromDate, cursorIndex)
-        : range.toDate,
+      nextRangeName === 'day' ? getCursorDate() : range.toDate,
     );
     moveCursor(END_POSITION);
   };

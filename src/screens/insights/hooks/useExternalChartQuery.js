@@ -1,26 +1,43 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useRef } from 'react';
 
+/** Returns true for a new `key`, until an interruptible render has followed it. */
+const useIsKeyNew = key => useDeferredValue(key, null) !== key;
+
 /**
- * Runs the RTK Query hook of a health or weather chart while the screen is
- * focused. A new `argument` is read after the other charts have been drawn.
- *
- * `rangeData` is the latest result for `argument`: unlike `data`, it never belongs
- * to the previous range, and unlike `currentData`, it is retained while the query
- * is skipped.
+ * Returns the latest result for `key`. Unlike `data`, it never belongs to the
+ * previous key, and unlike `currentData`, it is retained while a query is skipped.
  */
-export const useChartQuery = (useQuery, argument) => {
-  const argumentKey = JSON.stringify(argument);
-  const isDeferred = useDeferredValue(argumentKey, null) !== argumentKey;
-  const query = useQuery(argument, { skip: !useIsFocused() || isDeferred });
+const useDataForKey = ({ data, currentData }, key) => {
   const loadedKeyRef = useRef(null);
 
   useEffect(() => {
-    if (query.currentData !== undefined) {
-      loadedKeyRef.current = argumentKey;
+    if (currentData !== undefined) {
+      loadedKeyRef.current = key;
     }
-  });
+  }, [currentData, key]);
 
-  const isLoaded = argumentKey === loadedKeyRef.current;
-  return { ...query, rangeData: isLoaded ? query.data : query.currentData };
+  return key === loadedKeyRef.current ? data : currentData;
+};
+
+/**
+ * Runs the RTK Query `endpoint` of a health or weather chart while the screen is
+ * focused. A cached result is returned at once, but a read starts only after the
+ * other charts have been drawn. `rangeData` is the result for `argument`.
+ */
+export const useExternalChartQuery = (
+  endpoint,
+  argument,
+  { isEnabled = true } = {},
+) => {
+  const argumentKey = JSON.stringify(argument);
+  const isActive = useIsFocused() && isEnabled;
+  const isArgumentNew = useIsKeyNew(argumentKey);
+
+  const { refetch } = endpoint.useQuerySubscription(argument, {
+    skip: !isActive || isArgumentNew,
+  });
+  const query = endpoint.useQueryState(argument, { skip: !isActive });
+
+  return { ...query, refetch, rangeData: useDataForKey(query, argumentKey) };
 };

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { getWeatherSeries } from '../../../domain/metrics/weatherSeries';
-import { useGetWeatherQuery } from '../../../store/weatherApi';
+import { weatherEndpoint } from '../../../store/weatherApi';
 import { useServices } from '../../../context/ServicesContext';
 import { listBuckets } from '../../../domain/metrics/chartRanges';
-import { useChartQuery } from './useChartQuery';
+import { useExternalChartQuery } from './useExternalChartQuery';
 
 /** `series` is undefined while it loads. All weather charts share one request. */
 export const useWeatherSeries = (metric, range, { lat, lon }) => {
@@ -12,7 +12,7 @@ export const useWeatherSeries = (metric, range, { lat, lon }) => {
     () => listBuckets(clock, range, clock.getCurrentTime()),
     [clock, range],
   );
-  const query = useChartQuery(useGetWeatherQuery, {
+  const query = useExternalChartQuery(weatherEndpoint, {
     lat,
     lon,
     startAt: buckets[0].startAt,
