@@ -2,7 +2,7 @@ import { useState } from 'react';
 import DiscardDialog from './DiscardDialog';
 import Sheet from './Sheet';
 
-/** A `Sheet` that asks before it closes while `isDirty`. */
+/** A `Sheet` that shows a confirmation dialog before it closes while `isDirty`. */
 const FormSheet = ({ isDirty, onClose, ...sheetProps }) => {
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-// With more, the longest title would not fit an equal share of a small phone.
+// At a width of 320, the longest title does not fit one of four equal segments.
 const MAX_EQUAL_SEGMENT_COUNT = 3;
 
 /** Selects one of the strings in `options`. `getTitle(option)` returns its text. */

@@ -24,7 +24,8 @@ const SheetHandle = () => (
 
 /**
  * A bottom sheet that is open while mounted. `onClose` is a request: a form
- * with unsaved changes can ask first, and passes `canSwipeToClose={false}`.
+ * with unsaved changes shows a confirmation dialog first, and passes
+ * `canSwipeToClose={false}`.
  * Content with vertical gestures of its own passes `canDragContent={false}`.
  * A sheet that draws its own heading passes `label` instead of `title`.
  */

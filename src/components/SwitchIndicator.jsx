@@ -4,13 +4,15 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-const THUMB_TRAVEL = 20;
-const TIMING = { duration: 150 };
+const THUMB_OFFSET_X = 20;
+const TIMING_CONFIG = { duration: 150 };
 
 /** Draws a switch. The control that contains it has the role and the state. */
 const SwitchIndicator = ({ isOn }) => {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_OFFSET_X : 0, TIMING_CONFIG) },
+    ],
   }));
 
   return (

@@ -21,9 +21,13 @@ const Touchable = ({
   const defaultPressedStyle = useReducedMotion()
     ? REDUCED_MOTION_PRESSED_STYLE
     : PRESSED_STYLE;
-  const stateStyle = disabled
-    ? DISABLED_STYLE
-    : isPressed && (pressedStyle ?? defaultPressedStyle);
+
+  const getStyle = () => {
+    if (disabled) {
+      return [style, DISABLED_STYLE];
+    }
+    return isPressed ? [style, pressedStyle ?? defaultPressedStyle] : style;
+  };
 
   const handlePressIn = event => {
     setIsPressed(true);
@@ -40,7 +44,7 @@ const Touchable = ({
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={stateStyle ? [style, stateStyle] : style}
+      style={getStyle()}
       onPressIn={handlePressIn}
       onPressOut={handlePressOut}
       {...pressableProps}

@@ -46,7 +46,7 @@ export const ThemeProvider = ({ appearance, children }) => {
 
 export const useTheme = () => useContext(ThemeContext);
 
-/** Draws `children` in the other theme, so that they stand out from any card. */
+/** Draws `children` in the other theme, so that they contrast with any card. */
 export const InverseTheme = ({ className, children }) => {
   const colorScheme = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
 

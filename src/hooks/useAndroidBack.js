@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles Android back instead of the navigator. The latest subscriber wins. */
+/** Handles Android back instead of the navigator and of earlier listeners. */
 export const useAndroidBack = (onBack, isEnabled = true) => {
   const handleBackPress = useEffectEvent(() => {
     onBack();

@@ -13,6 +13,7 @@ import { useCurrentTime } from './useCurrentTime';
  */
 export const useDaySlices = ({ entries, fromDate, toDate, readAt }) => {
   const { clock } = useServices();
+  // The latest tick can precede `readAt`, and so an entry that has just started.
   const now = Math.max(useCurrentTime(MINUTE_MS), readAt);
 
   const days = useMemo(

@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import DiscardDialog from '../components/DiscardDialog';
 
 /**
- * Asks before the screen is removed while `isDirty`. The screen renders
- * `discardDialog`, and calls `closeScreen` after a save or a delete.
+ * Shows a confirmation dialog before the screen is removed while `isDirty`. The
+ * screen renders `discardDialog`, and calls `closeScreen` after a save or a delete.
  */
 export const useDiscardGuard = isDirty => {
   const navigation = useNavigation();

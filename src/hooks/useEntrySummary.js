@@ -21,9 +21,9 @@ const formatEntryTime = (entry, { formatTime }) => {
       });
 };
 
-const listStatuses = ({ entry, group, now, hasForeignOffset }) =>
+const listStatuses = ({ entry, now, isIncomplete, hasForeignOffset }) =>
   [
-    needsDetails(entry, group) && i18n.t('entry.badge.needsDetails'),
+    isIncomplete && i18n.t('entry.badge.needsDetails'),
     entry.state !== 'stopped' && i18n.t(`entrySummary.${entry.state}`),
     !isOpen(entry) && entry.endAt > now && i18n.t('entrySummary.planned'),
     hasForeignOffset &&
@@ -47,7 +47,8 @@ export const useEntrySummary = (entry, catalog, now) => {
   const time = formatEntryTime(entry, formatters);
   const activeMs = getActiveMs(entry, now);
   const duration = activeMs > 0 ? formatDuration(activeMs) : null;
-  const statuses = listStatuses({ entry, group, now, hasForeignOffset });
+  const isIncomplete = needsDetails(entry, group);
+  const statuses = listStatuses({ entry, now, isIncomplete, hasForeignOffset });
   const values = group.fields
     .filter(field => entry.values[field.id] !== undefined)
     .map(field => formatFieldValue(field, entry.values[field.id], formatters));
@@ -62,7 +63,7 @@ export const useEntrySummary = (entry, catalog, now) => {
     duration,
     statuses,
     values,
-    isIncomplete: needsDetails(entry, group),
+    isIncomplete,
     label: [activity.name, time, duration, ...statuses]
       .filter(Boolean)
       .join(', '),

@@ -25,7 +25,7 @@ export const usePermission = serviceName => {
         : linking.openSystemSettings,
     );
 
-  // The system prompts once. After that, only its settings change the answer.
+  // The system prompts once. After that, only its settings change the status.
   const requestAccess =
     query.data === 'undetermined' ? showPrompt : openSettings;
 

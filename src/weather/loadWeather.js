@@ -75,6 +75,7 @@ export const loadWeather = async (services, { lat, lon, startAt, endAt }) => {
     ),
   );
 
+  // `fetchIntoCache` has replaced these days, unless its request failed.
   staleDates.forEach(date => daysByDate.set(date, readDay(date)));
 
   return {

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import Skeleton from '../../../components/Skeleton';
 import { getInitialScrollOffset } from '../../../domain/timelineLayout';
-import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
+import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import ActivityTotalsCard from './ActivityTotalsCard';
 import ReflectionsCard from './ReflectionsCard';
 import TimelineCard from './TimelineCard';
@@ -17,11 +17,11 @@ const MIN_HEADER_HEIGHT = 150;
  */
 const DayCards = ({ dayModel, layout, reflections, scrollOffset }) => {
   const viewportHeight = useWindowDimensions().height - MIN_HEADER_HEIGHT;
-  const rendersAll = !useIsFirstRender();
+  const isFirstFrame = useIsFirstFrame();
   const viewportTop = getInitialScrollOffset(layout, viewportHeight);
 
   const shouldRender = ({ top, height = 0 }) =>
-    rendersAll ||
+    !isFirstFrame ||
     (top + height >= viewportTop && top < viewportTop + viewportHeight);
 
   return (
@@ -32,13 +32,13 @@ const DayCards = ({ dayModel, layout, reflections, scrollOffset }) => {
         scrollOffset={scrollOffset}
         shouldRender={shouldRender}
       />
-      {rendersAll ? (
+      {isFirstFrame ? (
+        <Skeleton heights={SKELETON_HEIGHTS} />
+      ) : (
         <>
           <ReflectionsCard date={dayModel.day.date} reflections={reflections} />
           <ActivityTotalsCard dayModel={dayModel} />
         </>
-      ) : (
-        <Skeleton heights={SKELETON_HEIGHTS} />
       )}
     </>
   );
