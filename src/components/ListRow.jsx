@@ -1,8 +1,6 @@
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
 import AppText from './AppText';
-import Icon from './Icon';
+import DisclosureIcon from './DisclosureIcon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
@@ -22,8 +20,6 @@ const ListRow = ({
   onPress,
   ...touchableProps
 }) => {
-  const { colors } = useTheme();
-
   const content = (
     <>
       {icon && <IconTile icon={icon} color={color} />}
@@ -54,9 +50,7 @@ const ListRow = ({
       {...touchableProps}
     >
       {content}
-      {trailing === undefined && (
-        <Icon icon={faChevronRight} size={13} color={colors.foregroundMuted} />
-      )}
+      {trailing === undefined && <DisclosureIcon />}
     </Touchable>
   );
 };

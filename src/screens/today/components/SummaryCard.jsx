@@ -1,13 +1,11 @@
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import DayAxis from '../../../components/DayAxis';
-import Icon from '../../../components/Icon';
+import DisclosureIcon from '../../../components/DisclosureIcon';
 import Touchable from '../../../components/Touchable';
-import { useTheme } from '../../../context/ThemeContext';
 import { summarizeSlices } from '../../../domain/dayTotals';
 import { formatDayTotal } from '../formatDayTotal';
 import SummaryTimeline from './SummaryTimeline';
@@ -15,7 +13,6 @@ import SummaryTimeline from './SummaryTimeline';
 const SummaryCard = ({ date, slices, catalog, now }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { totalMs, momentCount } = summarizeSlices(slices);
   const total = formatDayTotal(totalMs);
   const caption = t('today.summary.caption', { count: momentCount });
@@ -34,11 +31,7 @@ const SummaryCard = ({ date, slices, catalog, now }) => {
               {caption}
             </AppText>
           </View>
-          <Icon
-            icon={faChevronRight}
-            size={13}
-            color={colors.foregroundMuted}
-          />
+          <DisclosureIcon />
         </View>
         <SummaryTimeline
           date={date}

@@ -1,9 +1,9 @@
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
+import DisclosureIcon from '../../../components/DisclosureIcon';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { GROUP_ICONS } from '../../../constants/groupIcons';
@@ -74,11 +74,7 @@ const TimerCard = ({ entry, catalog, actions }) => {
               {statusText}
             </AppText>
           </View>
-          <Icon
-            icon={faChevronRight}
-            size={13}
-            color={colors.foregroundMuted}
-          />
+          <DisclosureIcon />
         </Touchable>
         <View className="flex-row flex-wrap items-center justify-between gap-1">
           <ElapsedTime
